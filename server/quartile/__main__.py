@@ -1,0 +1,24 @@
+"""The operator's command line: `python -m quartile`."""
+
+import json
+
+import typer
+
+from quartile.main import build_api
+
+cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+
+
+@cli.callback()
+def describe_cli() -> None:
+    """Operate the Quartile server."""
+
+
+@cli.command("openapi")
+def print_openapi() -> None:
+    """Print the API's OpenAPI document."""
+    typer.echo(json.dumps(build_api().openapi(), indent=2))
+
+
+if __name__ == "__main__":
+    cli()
