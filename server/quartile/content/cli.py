@@ -1,0 +1,53 @@
+"""The publisher's commands: `python -m quartile content`."""
+
+from pathlib import Path
+from typing import Annotated, NoReturn
+
+import typer
+
+from quartile.content.publishing import publish_content
+from quartile.content.source.checker import check_bank, load_bank
+from quartile.content.source.problems import InvalidContentError, Problem
+from quartile.content.summary import format_summary
+from quartile.database import open_session
+
+ContentDirectory = Annotated[
+    Path, typer.Argument(exists=True, file_okay=False, help="The directory with subjects.yaml.")
+]
+
+content_app = typer.Typer(no_args_is_help=True, help="Check and publish questions and tips.")
+
+
+@content_app.command("check")
+def check_directory(directory: ContentDirectory) -> None:
+    """Print the counts and every problem of a content directory. Needs no database."""
+    bank, problems = check_bank(directory)
+    typer.echo(format_summary(bank))
+    if problems:
+        _exit_with_problems(problems, f"Problems: {len(problems)}.")
+    typer.echo("No problems found.")
+
+
+@content_app.command("publish")
+def publish_directory(directory: ContentDirectory) -> None:
+    """Check a content directory and publish its changes to DATABASE_URL, all or nothing."""
+    try:
+        bank = load_bank(directory)
+        with open_session() as session:
+            result = publish_content(session, bank)
+    except InvalidContentError as error:
+        summary = f"Problems: {len(error.problems)}. Nothing was published."
+        _exit_with_problems(error.problems, summary)
+    if result.added_count or result.updated_count:
+        typer.echo(
+            f"Published content version {result.content_version}: "
+            f"{result.added_count} added, {result.updated_count} updated."
+        )
+    else:
+        typer.echo(f"No changes. The content version is still {result.content_version}.")
+
+
+def _exit_with_problems(problems: list[Problem], summary: str) -> NoReturn:
+    for line in (*problems, summary):
+        typer.echo(line, err=True)
+    raise typer.Exit(1)

@@ -1,0 +1,1 @@
+"""Lint rules. Each is a small function that yields the defects of one kind."""
