@@ -1,0 +1,95 @@
+import { compareStrings, groupByKey } from './collections';
+import type { Catalog, Question, Subject } from './contentTypes';
+import {
+  DIFFICULTY_BANDS,
+  getDifficultyBand,
+  type DifficultyBand,
+} from './difficulty';
+import type { ProgressStats, Tally } from './progressTypes';
+
+export interface SubjectTally {
+  subject: Subject;
+  tally: Tally;
+}
+
+export interface QuestionGroupSummary {
+  questionCount: number;
+  tally: Tally;
+}
+
+export interface SubjectSummary {
+  /** In alphabetical order. */
+  topics: (QuestionGroupSummary & { topic: string })[];
+  /** From easy to hard, without the bands that have no question. */
+  difficultyBands: (QuestionGroupSummary & { band: DifficultyBand })[];
+}
+
+/** Returns the active subjects that have an answer, highest accuracy first. */
+function rankSubjects(catalog: Catalog, stats: ProgressStats): SubjectTally[] {
+  return catalog.activeSubjects
+    .flatMap(subject => {
+      const tally = stats.subjectStats.get(subject.id);
+      return tally ? [{ subject, tally }] : [];
+    })
+    .sort(
+      (left, right) =>
+        right.tally.correct / right.tally.answered -
+        left.tally.correct / left.tally.answered,
+    );
+}
+
+export function findStrongestSubject(
+  catalog: Catalog,
+  stats: ProgressStats,
+): SubjectTally | undefined {
+  return rankSubjects(catalog, stats).at(0);
+}
+
+export function findWeakestSubject(
+  catalog: Catalog,
+  stats: ProgressStats,
+): SubjectTally | undefined {
+  return rankSubjects(catalog, stats).at(-1);
+}
+
+function summarizeQuestions(
+  questions: Question[],
+  stats: ProgressStats,
+): QuestionGroupSummary {
+  const tally = { answered: 0, correct: 0 };
+  for (const question of questions) {
+    const stat = stats.questionStats.get(question.id);
+    tally.answered += stat?.seenCount ?? 0;
+    tally.correct += stat?.correctCount ?? 0;
+  }
+  return { questionCount: questions.length, tally };
+}
+
+/** Summarizes the answers to the subject's active questions. */
+export function summarizeSubject(
+  subjectId: string,
+  catalog: Catalog,
+  stats: ProgressStats,
+): SubjectSummary {
+  const questions = catalog.activeQuestions.filter(
+    question => question.subjectId === subjectId,
+  );
+  const questionsByTopic = groupByKey(questions, question => question.topic);
+  const questionsByBand = groupByKey(questions, question =>
+    getDifficultyBand(question.difficulty),
+  );
+  return {
+    topics: [...questionsByTopic]
+      .map(([topic, topicQuestions]) => ({
+        topic,
+        ...summarizeQuestions(topicQuestions, stats),
+      }))
+      .sort((left, right) => compareStrings(left.topic, right.topic)),
+    difficultyBands: DIFFICULTY_BANDS.flatMap(band => {
+      const bandQuestions = questionsByBand.get(band);
+      return bandQuestions
+        ? [{ band, ...summarizeQuestions(bandQuestions, stats) }]
+        : [];
+    }),
+  };
+}
