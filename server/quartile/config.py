@@ -52,7 +52,7 @@ class Settings(DatabaseSettings):
     login_limit_per_email: PositiveInt = 10
     registration_limit_per_address: PositiveInt = 30
     password_reset_limit_per_address: PositiveInt = 30
-    password_reset_limit_per_email: PositiveInt = 3
+    password_reset_daily_limit_per_email: PositiveInt = 5
 
 
 class MailSettings(EnvironmentSettings):

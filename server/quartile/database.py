@@ -61,6 +61,12 @@ def open_session(database_url: str | None = None) -> Iterator[Session]:
         engine.dispose()
 
 
+def begin_snapshot(session: Session) -> None:
+    """Replace the session's transaction with one whose queries all read the same snapshot."""
+    session.commit()
+    session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+
+
 async def get_session(request: Request) -> AsyncIterator[Session]:
     """Yield the request's session. A route that writes commits before it returns.
 

@@ -48,9 +48,22 @@ def settings(database_url):
     )
 
 
+class InMemoryMailer:
+    def __init__(self):
+        self.messages = []
+
+    def send_message(self, message):
+        self.messages.append(message)
+
+
 @pytest.fixture
-def app(settings):
-    return create_app(settings)
+def mailer():
+    return InMemoryMailer()
+
+
+@pytest.fixture
+def app(settings, mailer):
+    return create_app(settings, mailer)
 
 
 @pytest.fixture
