@@ -8,14 +8,14 @@ from quartile.content.cli import content_app
 from quartile.main import build_api
 from quartile.reports.cli import reports_app
 
-cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+cli = typer.Typer(
+    help="Operate the Quartile server.",
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+)
 cli.add_typer(content_app, name="content")
 cli.add_typer(reports_app, name="reports")
-
-
-@cli.callback()
-def describe_cli() -> None:
-    """Operate the Quartile server."""
 
 
 @cli.command("openapi")

@@ -20,6 +20,8 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
 MIN_SECRET_LENGTH = 32
 
+DatabaseUrl = Annotated[str, Field(pattern=r"^postgres(ql)?://", repr=False)]
+
 
 class EnvironmentSettings(BaseSettings):
     model_config = SettingsConfigDict(
@@ -34,7 +36,7 @@ class EnvironmentSettings(BaseSettings):
 class DatabaseSettings(EnvironmentSettings):
     """The settings of migrations and command-line tools."""
 
-    database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
+    database_url: DatabaseUrl
 
 
 class Settings(DatabaseSettings):

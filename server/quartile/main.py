@@ -50,13 +50,13 @@ def build_api() -> FastAPI:
     )
     add_error_handlers(app)
     app.add_middleware(GZipMiddleware, compresslevel=5)
-    app.include_router(content_router)
     app.add_middleware(
         BodyLimitMiddleware, max_bytes_by_path={"/publisher/content": MAX_UPLOAD_BODY_BYTES}
     )
     app.include_router(health_router)
     app.include_router(auth_router)
     app.include_router(account_router)
+    app.include_router(content_router)
     app.include_router(progress_router)
     app.include_router(rank_router)
     app.include_router(reports_router)

@@ -10,7 +10,7 @@ from quartile.auth.tokens import InvalidTokenError, decode_access_token
 from quartile.config import AppSettings
 from quartile.database import DatabaseSession
 
-bearer_scheme = HTTPBearer(scheme_name="accessToken", bearerFormat="JWT", auto_error=False)
+bearer_scheme = HTTPBearer(scheme_name="AccessToken", bearerFormat="JWT", auto_error=False)
 
 
 def get_current_user_id(

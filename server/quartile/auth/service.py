@@ -23,7 +23,7 @@ from quartile.errors import ApiError, ErrorCode
 
 
 def create_user(session: Session, credentials: NewCredentials) -> User:
-    user = session.scalar(
+    user: User | None = session.scalar(
         insert(User)
         .values(email=credentials.email, password_hash=hash_password(credentials.password))
         .on_conflict_do_nothing(index_elements=[User.email])

@@ -32,7 +32,7 @@ async def deliver_message(settings: MailSettings, message: MailMessage) -> None:
         username=url.username and unquote(url.username),
         password=url.password and unquote(url.password),
         use_tls=uses_implicit_tls,
-        # True requires STARTTLS, so credentials are never sent unencrypted. None uses it if offered.
+        # True requires STARTTLS, so credentials are always encrypted. None uses it if offered.
         start_tls=True if url.username and not uses_implicit_tls else None,
         timeout=SMTP_TIMEOUT_SECONDS,
     )

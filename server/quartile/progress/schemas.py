@@ -114,9 +114,9 @@ class HistoryResetRequest(ApiModel):
 class ProgressPage(ApiModel):
     revision: int
     has_more: bool = False
-    sessions: list[TestSession] = []
-    favourites: list[Favourite] = []
-    deleted_session_ids: list[UUID] = []
+    sessions: list[TestSession] = Field(default_factory=list)
+    favourites: list[Favourite] = Field(default_factory=list)
+    deleted_session_ids: list[UUID] = Field(default_factory=list)
     preferences: Preferences | None = Field(default=None, description="Null when unchanged.")
 
 
