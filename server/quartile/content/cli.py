@@ -4,6 +4,7 @@ from pathlib import Path
 from typing import Annotated, NoReturn
 
 import typer
+from sqlalchemy.exc import DBAPIError
 
 from quartile.content.publishing import publish_content
 from quartile.content.source.checker import check_bank, load_bank
@@ -24,7 +25,7 @@ def check_directory(directory: ContentDirectory) -> None:
     bank, problems = check_bank(directory)
     typer.echo(format_summary(bank))
     if problems:
-        _exit_with_problems(problems, f"Problems: {len(problems)}.")
+        _exit_with_errors(*problems, f"Problems: {len(problems)}.")
     typer.echo("No problems found.")
 
 
@@ -37,7 +38,10 @@ def publish_directory(directory: ContentDirectory) -> None:
             result = publish_content(session, bank)
     except InvalidContentError as error:
         summary = f"Problems: {len(error.problems)}. Nothing was published."
-        _exit_with_problems(error.problems, summary)
+        _exit_with_errors(*error.problems, summary)
+    except DBAPIError as error:
+        cause = str(error.orig).partition("\n")[0]
+        _exit_with_errors(cause, "Check DATABASE_URL, and that `alembic upgrade head` has run.")
     if result.added_count or result.updated_count:
         typer.echo(
             f"Published content version {result.content_version}: "
@@ -47,7 +51,7 @@ def publish_directory(directory: ContentDirectory) -> None:
         typer.echo(f"No changes. The content version is still {result.content_version}.")
 
 
-def _exit_with_problems(problems: list[Problem], summary: str) -> NoReturn:
-    for line in (*problems, summary):
+def _exit_with_errors(*lines: Problem | str) -> NoReturn:
+    for line in lines:
         typer.echo(line, err=True)
     raise typer.Exit(1)

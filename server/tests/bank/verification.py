@@ -92,7 +92,7 @@ def parse_expression(source):
     return ast.parse(f"({source}\n)", mode="eval")
 
 
-def evaluate_expression(source, chart):
+def evaluate_expression(source, chart=None):
     namespace = dict(NAMESPACE)
     if chart:
         namespace["chart"] = {

@@ -14,17 +14,17 @@ IDENTIFIER = re.compile(r"[a-z0-9]+(-[a-z0-9]+)*")
 
 
 def _validate_text(text: str) -> str:
-    if not text:
-        raise ValueError("must not be empty")
     if match := CONTROL_CHARACTER.search(text):
         raise ValueError(f"must not contain the control character U+{ord(match[0]):04X}")
-    return text
+    if not (stripped_text := text.strip()):
+        raise ValueError("must not be empty")
+    return stripped_text
 
 
 def _validate_line(text: str) -> str:
-    if "\n" in text:
+    if "\n" in (line := _validate_text(text)):
         raise ValueError("must be one line")
-    return _validate_text(text)
+    return line
 
 
 def _validate_identifier(text: str) -> str:
@@ -45,7 +45,6 @@ class SourceModel(BaseModel):
         serialize_by_alias=True,
         extra="forbid",
         frozen=True,
-        str_strip_whitespace=True,
     )
 
 
