@@ -172,3 +172,9 @@ def test_missing_subjects_file_is_reported(directory):
     (directory.path / "subjects.yaml").unlink()
 
     assert directory.get_problems() == ["subjects.yaml: The file is missing."]
+
+
+def test_trailing_spaces_are_removed(directory):
+    directory.write_tip("First line  \nsecond line. ")
+
+    assert load_bank(directory.path).tips[0].item.body == "First line\nsecond line."

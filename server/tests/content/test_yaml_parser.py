@@ -98,3 +98,16 @@ def test_deep_nesting_is_refused(directory):
     assert directory.get_problems() == [
         f"{QUESTION_FILE_NAME}:2: Values are nested over 12 levels deep."
     ]
+
+
+@pytest.mark.parametrize(
+    ("original", "replacement", "expected_line_number"),
+    [("    format", "\tformat", 5), ("subjectId: ", "subjectId:\xa0", 1)],
+)
+def test_invisible_character_is_named(directory, original, replacement, expected_line_number):
+    directory.write_file(QUESTION_FILE_NAME, QUESTION_FILE_START.replace(original, replacement))
+
+    [problem] = directory.get_problems()
+
+    assert problem.startswith(f"{QUESTION_FILE_NAME}:{expected_line_number}:")
+    assert "tab or no-break space" in problem

@@ -16,9 +16,10 @@ IDENTIFIER = re.compile(r"[a-z0-9]+(-[a-z0-9]+)*")
 def _validate_text(text: str) -> str:
     if match := CONTROL_CHARACTER.search(text):
         raise ValueError(f"must not contain the control character U+{ord(match[0]):04X}")
-    if not (stripped_text := text.strip()):
+    if not text.strip():
         raise ValueError("must not be empty")
-    return stripped_text
+    # Markdown would turn invisible trailing spaces into line breaks.
+    return "\n".join(line.rstrip() for line in text.strip().splitlines())
 
 
 def _validate_line(text: str) -> str:

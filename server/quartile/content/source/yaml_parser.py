@@ -22,6 +22,7 @@ TEXT_FIELDS = frozenset(
     | {"rationale", "stem", "text", "title", "topic", "unit"}
 )
 YAML_LINE_BREAK = re.compile("[\n\x85\u2028\u2029]")
+INVALID_WHITESPACE = re.compile(r"[ -]*(\t|\xa0|\w+:\xa0)")
 
 
 @dataclass(frozen=True)
@@ -36,13 +37,24 @@ def parse_yaml(file_name: str, text: str) -> YamlDocument:
     try:
         return _DocumentBuilder(file_name, text).build_document()
     except yaml.MarkedYAMLError as error:
-        line_number = error.problem_mark.line + 1 if error.problem_mark else None
-        message = f"Invalid YAML: {error.problem}. Check the indentation. {BLOCK_HINT}"
-        raise InvalidContentError([Problem(file_name, message, line_number)]) from error
+        raise InvalidContentError([_describe_syntax_error(file_name, text, error)]) from error
     except yaml.reader.ReaderError as error:
         line_number = text.encode()[: error.position].count(b"\n") + 1
         message = "The line has a control character. Remove it and save the file as UTF-8."
         raise InvalidContentError([Problem(file_name, message, line_number)]) from error
+
+
+def _describe_syntax_error(file_name: str, text: str, error: yaml.MarkedYAMLError) -> Problem:
+    error_index = error.problem_mark.line if error.problem_mark else 0
+    # After an invisible character, the parser can fail as late as the next line.
+    first_index = max(0, error_index - 1)
+    lines = YAML_LINE_BREAK.split(text)[first_index : error_index + 1]
+    for line_number, line in enumerate(lines, start=first_index + 1):
+        if INVALID_WHITESPACE.match(line):
+            message = "Replace the line's tab or no-break space with ordinary spaces."
+            return Problem(file_name, message, line_number)
+    message = f"Invalid YAML: {error.problem}. Check the indentation. {BLOCK_HINT}"
+    return Problem(file_name, message, error_index + 1)
 
 
 class _DocumentBuilder:
