@@ -6,6 +6,8 @@ from dev.databases import create_temporary_database
 from quartile.config import Settings
 from quartile.database import Base, create_database_engine
 from quartile.main import create_app
+from tests.api_client import UserClient
+from tests.factories import create_questions
 
 
 @pytest.fixture(scope="session")
@@ -70,3 +72,23 @@ def app(settings, mailer):
 def client(app):
     with TestClient(app) as client:
         yield client
+
+
+@pytest.fixture
+def user(client):
+    return UserClient(client)
+
+
+@pytest.fixture
+def other_user(client):
+    return UserClient(client, "other@example.com")
+
+
+@pytest.fixture
+def question_ids(session):
+    return create_questions(session, 3)
+
+
+@pytest.fixture
+def question_id(question_ids):
+    return question_ids[0]

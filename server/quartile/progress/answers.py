@@ -4,12 +4,13 @@ from typing import NamedTuple
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import text
+from sqlalchemy import select, text
 from sqlalchemy.orm import Session
 
 from quartile.auth.revisions import increment_revision
 from quartile.progress.aggregation import add_answers_to_stats
 from quartile.progress.grading import AnswerKey, GradedAnswer, grade_answer
+from quartile.progress.models import SessionTombstoneRow
 from quartile.progress.schemas import AnswerOutcome, AnswerRequest, AnswerResult
 
 SELECT_ITEMS = text("""
@@ -55,14 +56,20 @@ def record_answers(
 ) -> list[AnswerResult]:
     """Store each item's first valid answer, update the stats and return one result per answer."""
     revision = increment_revision(session, user_id)
-    items = load_items(session, user_id, answers)
+    item_ids = [ItemId(answer.session_id, answer.question_id) for answer in answers]
+    items = load_items(session, user_id, item_ids)
+    deleted_session_ids = find_deleted_session_ids(
+        session, user_id, {item_id.session_id for item_id in item_ids if item_id not in items}
+    )
 
     graded_answers: dict[ItemId, GradedAnswer] = {}
     results = []
-    for answer in answers:
-        item_id = ItemId(answer.session_id, answer.question_id)
+    for item_id, answer in zip(item_ids, answers, strict=True):
         item = items.get(item_id)
-        if item is None:
+        if answer.session_id in deleted_session_ids:
+            # Not a rejection: the device could not know of the reset.
+            result = build_result(answer, "duplicate")
+        elif item is None:
             result = build_result(answer, "rejected", "no item has this sessionId and questionId")
         elif item.is_answered or item_id in graded_answers:
             result = build_result(answer, "duplicate")
@@ -88,15 +95,13 @@ def build_result(
     )
 
 
-def load_items(
-    session: Session, user_id: UUID, answers: list[AnswerRequest]
-) -> dict[ItemId, StoredItem]:
+def load_items(session: Session, user_id: UUID, item_ids: list[ItemId]) -> dict[ItemId, StoredItem]:
     rows = session.execute(
         SELECT_ITEMS,
         {
             "user_id": user_id,
-            "session_ids": [answer.session_id for answer in answers],
-            "question_ids": [answer.question_id for answer in answers],
+            "session_ids": [item_id.session_id for item_id in item_ids],
+            "question_ids": [item_id.question_id for item_id in item_ids],
         },
     )
     return {
@@ -105,6 +110,15 @@ def load_items(
         )
         for row in rows.all()
     }
+
+
+def find_deleted_session_ids(session: Session, user_id: UUID, session_ids: set[UUID]) -> set[UUID]:
+    if not session_ids:
+        return set()
+    statement = select(SessionTombstoneRow.session_id).where(
+        SessionTombstoneRow.user_id == user_id, SessionTombstoneRow.session_id.in_(session_ids)
+    )
+    return set(session.scalars(statement))
 
 
 def store_answers(

@@ -1,0 +1,7 @@
+import socket
+
+
+def find_free_port() -> int:
+    with socket.create_server(("127.0.0.1", 0)) as server_socket:
+        port: int = server_socket.getsockname()[1]
+        return port
