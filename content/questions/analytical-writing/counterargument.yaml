@@ -38,7 +38,7 @@ questions:
       A writer who agrees is about to introduce the opposing view. Which sentence presents that view most fairly?
     choices:
       - id: a
-        text: Defenders of homework argue that a little practice each evening fixes new skills and shows parents what is being taught.
+        text: Defenders of homework argue that brief daily practice fixes skills and keeps parents informed.
         correct: true
       - id: b
         text: Defenders of homework argue that young children should spend every waking hour at a desk and have no need for play.
@@ -125,7 +125,7 @@ questions:
         text: Museums that drop their fees must often raise the prices in their cafés and gift shops to compensate.
         explanation: This is a side effect. Low-income residents could still come in without buying anything.
       - id: b
-        text: Where fees have been dropped, the extra visits have come from the same affluent people attending more often.
+        text: Where fees have been dropped, the extra visits have come from the same affluent regulars.
         correct: true
       - id: c
         text: Privately owned museums receive no public funding and could not survive without selling tickets.
@@ -152,7 +152,7 @@ questions:
       How does the writer respond to the objection?
     choices:
       - id: a
-        text: By accepting it as true and arguing that the alternative has the same fault to a greater degree
+        text: By accepting it as true and arguing that the alternative has the same fault, only worse
         correct: true
       - id: b
         text: By denying that the systems make the kinds of mistakes that opponents have described
@@ -189,7 +189,7 @@ questions:
         text: In fact, they could be made subject to a recall vote if enough residents signed a petition.
         explanation: This changes the fact instead of accepting it.
       - id: d
-        text: True, and so they could back the necessary but unpopular measures that their colleagues dodge.
+        text: True, and so they could back necessary but unpopular measures that others dodge.
         correct: true
       - id: e
         text: True, and the same can be said of the many elected members who run unopposed year after year.
@@ -283,7 +283,7 @@ questions:
         text: Executors who publish against instructions can give the proceeds to charity, so that they gain nothing by it.
         explanation: This clears the executor of greed, but a promise broken unselfishly is still broken.
     rationale: |
-      “However great the benefit” tells you that the objection is one of principle. More facts about good or harmless results cannot touch it. The writer has to examine the principle itself, and only the reply about why promises bind does so, by arguing that the duty ends when the person dies.
+      “However great the benefit” tells you that the objection is one of principle. More facts about good or harmless results cannot touch it. The writer has to examine the principle itself, and only the reply about why promises bind does so, by arguing that the duty ends when that person dies.
 
       That reply can be disputed, but the dispute would at last be about the opponent’s actual claim.
 

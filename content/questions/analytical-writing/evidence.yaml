@@ -13,7 +13,7 @@ questions:
         text: Many library buildings are among the most handsome and admired structures in their towns.
         explanation: Fine architecture says nothing about residents who lack an Internet connection.
       - id: b
-        text: Job seekers with no Internet service line up daily to apply for work on library computers.
+        text: Job seekers with no Internet service apply for work at the library.
         correct: true
       - id: c
         text: A large number of readers say that they prefer the feel of a printed book to a screen.

@@ -8,7 +8,7 @@ questions:
       Because the new bridge carries traffic across the strait in a tenth of the time and at no charge, it has made the old ferry service _____.
     choices:
       - id: a
-        text: essential
+        text: vital
         explanation: A faster, free crossing makes the ferry less necessary, not more.
       - id: b
         text: profitable
@@ -216,8 +216,8 @@ questions:
       Precisely because the understanding between the two smuggling families was _____, prosecutors could produce no letter, recording, or witness to show that it had ever been reached, though both sides honored it for twenty years.
     choices:
       - id: a
-        text: illicit
-        explanation: The arrangement was surely illegal, but illegal deals are often spoken, overheard or written down. That is not precisely why no record existed.
+        text: venal
+        explanation: Venal means corrupt. The deal surely was, but corrupt deals are still spoken or written, and so can leave evidence.
       - id: b
         text: tenuous
         explanation: Tenuous means weak. That describes the prosecutors’ case, not an understanding that held for twenty years.
@@ -332,28 +332,28 @@ questions:
     choices:
       - id: a
         blankIndex: 0
-        text: economized
-        explanation: To economize is to spend less, and a man who did so would not have ended up with nothing.
+        text: recouped
+        explanation: To recoup is to win back, and a man who had done so would not have ended up with nothing.
       - id: b
         blankIndex: 0
-        text: accumulated
-        explanation: Banquets use money up. They do not build a fortune.
+        text: amassed
+        explanation: To amass is to pile up, but banquets use money up instead of building a fortune.
       - id: c
         blankIndex: 0
         text: squandered
         correct: true
       - id: d
         blankIndex: 1
-        text: prosperous
-        explanation: A prosperous man would not need former servants to feed him.
+        text: affluent
+        explanation: Affluent means wealthy, and a wealthy man would not need former servants to feed him.
       - id: e
         blankIndex: 1
         text: destitute
         correct: true
       - id: f
         blankIndex: 1
-        text: autonomous
-        explanation: Autonomous means independent, which the very next word contradicts.
+        text: isolated
+        explanation: His former servants still look after him. What he has lost is money, not company.
     rationale: |
       Spending a whole fortune on horses and feasts is wasting it, so he **squandered** it. The consequence is that he could not even buy food. **Destitute** means lacking the basic necessities of life.
 
@@ -418,12 +418,12 @@ questions:
         correct: true
       - id: e
         blankIndex: 1
-        text: ameliorating
-        explanation: To ameliorate is to improve, but breeding produced more rats.
+        text: mitigating
+        explanation: To mitigate is to make less severe, but breeding produced more rats.
       - id: f
         blankIndex: 1
-        text: circumventing
-        explanation: To circumvent is to get around. Residents got around the scheme’s purpose, but the scheme did not get around the rats.
+        text: evading
+        explanation: Residents evaded the scheme’s purpose, but the scheme did not sidestep the rat problem. It enlarged it.
     rationale: |
       A reward for dead rats is meant to **curb**, or restrain, an infestation. The “because” clause explains why it encouraged people to produce rats instead, so the scheme ended by **exacerbating** the problem, making it worse.
 
@@ -523,12 +523,12 @@ questions:
         correct: true
       - id: e
         blankIndex: 1
-        text: misgivings
-        explanation: Misgivings are doubts, and the shape of a table cannot keep guests from having them.
+        text: qualms
+        explanation: Qualms are doubts, and the shape of a table cannot keep guests from having them.
       - id: f
         blankIndex: 1
-        text: jurisdiction
-        explanation: Jurisdiction is legal authority. A seat signals honor and confers no legal power.
+        text: dominion
+        explanation: Dominion is ruling power. A seat signals honor and gives no control over other guests.
     rationale: |
       “Lest” means “for fear that.” A group likely to see insults is quick to take **umbrage**, or offense. A round table has no head, so nobody has **precedence**, a higher rank in ceremony.
 
@@ -770,11 +770,11 @@ questions:
         correct: true
       - id: e
         blankIndex: 1
-        text: fluctuated
-        explanation: To fluctuate is to rise and fall, but the numbers only fell.
+        text: seesawed
+        explanation: To seesaw is to rise and fall, but the numbers only fell.
       - id: f
         blankIndex: 1
-        text: stabilized
+        text: steadied
         explanation: A drop from thousands to dozens is not stability.
       - id: g
         blankIndex: 2
@@ -848,24 +848,24 @@ questions:
     choices:
       - id: a
         blankIndex: 0
-        text: audacious
-        explanation: Audacious means daring, which is not how a lazy poet’s phrases would seem.
+        text: daring
+        explanation: Daring is not how the phrases of a lazy poet would seem.
       - id: b
         blankIndex: 0
         text: hackneyed
         correct: true
       - id: c
         blankIndex: 0
-        text: enigmatic
-        explanation: Enigmatic means puzzling. The complaint is that the phrases are stale, not that they are unclear.
+        text: cryptic
+        explanation: Cryptic means puzzling. The complaint is that the phrases are stale, not that they are unclear.
       - id: d
         blankIndex: 1
-        text: improvise
-        explanation: Improvising is what he was already doing, and it involves no pause.
+        text: declaim
+        explanation: To declaim is to recite aloud, which is what he was already doing and would need no pause.
       - id: e
         blankIndex: 1
-        text: recapitulate
-        explanation: To recapitulate is to go over things again. He repeated freely, and what he lacked was time to think.
+        text: repeat
+        explanation: He repeated himself freely. What he lacked was time to think.
       - id: f
         blankIndex: 1
         text: deliberate
@@ -911,12 +911,12 @@ questions:
         correct: true
       - id: e
         blankIndex: 1
-        text: notoriety
-        explanation: Notoriety is bad fame, which a chair would not celebrate and a forgettable report would not earn.
+        text: renown
+        explanation: Renown is fame, which a report that nobody can remember would not earn.
       - id: f
         blankIndex: 1
-        text: specificity
-        explanation: Twelve signatures show agreement, not detail, and the details had been removed.
+        text: rigor
+        explanation: Twelve signatures show agreement, not strict reasoning, and the hard questions went unanswered.
       - id: g
         blankIndex: 2
         text: broaching
@@ -1001,11 +1001,11 @@ questions:
         explanation: Esoteric means known to few, and it is what everyone knows that goes unwritten.
       - id: d
         blankIndex: 1
-        text: commonplace
-        explanation: The commonplace is just what the records leave out.
+        text: mundane
+        explanation: The mundane, or ordinary, is just what the records leave out.
       - id: e
         blankIndex: 1
-        text: self-evident
+        text: obvious
         explanation: What is obvious to everyone is what people seldom trouble to write down.
       - id: f
         blankIndex: 1

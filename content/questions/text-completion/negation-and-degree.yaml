@@ -121,8 +121,8 @@ questions:
         text: adumbration
         explanation: An adumbration is a faint sketch or foreshadowing, which “if anything” could not reverse into praise.
       - id: d
-        text: magnification
-        explanation: The observation, if anything, does make her achievement look larger, so this cannot be what is denied.
+        text: measure
+        explanation: The failure of able predecessors is offered precisely as a measure of what she achieved, so this cannot be what is denied.
       - id: e
         text: derogation
         correct: true
@@ -141,16 +141,16 @@ questions:
     choices:
       - id: a
         blankIndex: 0
-        text: stimulating
-        explanation: The condemnation did stimulate sales, and “far from” introduces what did not happen.
+        text: boosting
+        explanation: The condemnation did boost sales, and “far from” introduces what did not happen.
       - id: b
         blankIndex: 0
         text: hindering
         correct: true
       - id: c
         blankIndex: 0
-        text: forecasting
-        explanation: A condemnation is meant to discourage buyers, not to predict how many there will be.
+        text: tallying
+        explanation: A condemnation is meant to discourage buyers, not to count them.
       - id: d
         blankIndex: 1
         text: piqued
@@ -176,11 +176,11 @@ questions:
     choices:
       - id: a
         blankIndex: 0
-        text: alleviate
-        explanation: To alleviate is to ease, and fewer, milder attacks show that the treatment does that.
+        text: relieve
+        explanation: Fewer, milder attacks show that the treatment does relieve the disease.
       - id: b
         blankIndex: 0
-        text: aggravate
+        text: worsen
         explanation: That the disease remains for life shows a failure to cure it. It is no evidence about making it worse.
       - id: c
         blankIndex: 0
@@ -188,16 +188,16 @@ questions:
         correct: true
       - id: d
         blankIndex: 1
-        text: beneficial
-        explanation: “By no means beneficial” would deny the improvement that the sentence goes on to report.
+        text: helpful
+        explanation: “By no means helpful” would deny the improvement that the sentence goes on to report.
       - id: e
         blankIndex: 1
         text: worthless
         correct: true
       - id: f
         blankIndex: 1
-        text: infallible
-        explanation: “By no means infallible” would lead to an account of failures, but the colon introduces successes.
+        text: flawless
+        explanation: “By no means flawless” would lead to an account of failures, but the colon introduces successes.
     rationale: |
       The disease stays for life, so the treatment does not **eradicate** it, or wipe it out. Yet patients improve, so the treatment is by no means **worthless**.
 
@@ -412,12 +412,12 @@ questions:
         explanation: A stained jacket is no evidence about whether he runs on time.
       - id: g
         blankIndex: 2
-        text: lackadaisical
-        explanation: Lackadaisical means careless. “Never less than” affirms the word, and he tests every latch twice.
+        text: negligent
+        explanation: Negligent means careless. “Never less than” affirms the word, and he tests every latch twice.
       - id: h
         blankIndex: 2
-        text: fatalistic
-        explanation: A fatalist believes that precautions make no difference.
+        text: resigned
+        explanation: A captain resigned to whatever might happen would not bother with precautions.
       - id: i
         blankIndex: 2
         text: scrupulous
@@ -506,16 +506,16 @@ questions:
         explanation: No village has any trouble with its neighbor, so the steps confuse nobody.
       - id: g
         blankIndex: 2
-        text: sacrosanct
-        explanation: A sacrosanct line is too important to move, but this one could just as well lie elsewhere.
+        text: natural
+        explanation: A natural line would follow a real break in speech, and the traveler finds none.
       - id: h
         blankIndex: 2
         text: arbitrary
         correct: true
       - id: i
         blankIndex: 2
-        text: circuitous
-        explanation: Circuitous means winding. The clue concerns the lack of a reason for the line’s position, not its shape.
+        text: tortuous
+        explanation: Tortuous means winding. The clue concerns the lack of a reason for the line’s position, not its shape.
     rationale: |
       Neighbors always understand each other, so speech changes by **minute**, or tiny, degrees. A line that could as well be elsewhere is **arbitrary**. The boundary is thus very blurry, which is to say that few are less **distinct**.
 
@@ -553,12 +553,12 @@ questions:
         explanation: The last sentence restates her denial in terms of wickedness, not cleverness.
       - id: g
         blankIndex: 2
-        text: disquieting
-        explanation: Her conclusion is disquieting, so it cannot be the reverse of that.
+        text: alarming
+        explanation: Her conclusion is alarming, so it cannot be the reverse of that.
       - id: h
         blankIndex: 2
-        text: pessimistic
-        explanation: The reverse of pessimistic is hopeful, and “no office is safe” offers no hope.
+        text: bleak
+        explanation: The reverse of bleak is hopeful, and “no office is safe” offers no hope.
       - id: i
         blankIndex: 2
         text: consoling
@@ -588,12 +588,12 @@ questions:
         explanation: “Not above” introduces something discreditable, and admitting an awkward truth would be to her credit.
       - id: d
         blankIndex: 1
-        text: circumspect
-        explanation: Circumspect means cautious, and it is not caution that leads someone to tell a checkable lie.
+        text: guarded
+        explanation: Guarded means cautious, and it is not caution that leads someone to tell a checkable lie.
       - id: e
         blankIndex: 1
-        text: principled
-        explanation: Saying false things is not a result of having principles.
+        text: upright
+        explanation: Upright means honest, and saying false things is not a result of honesty.
       - id: f
         blankIndex: 1
         text: maladroit

@@ -182,11 +182,11 @@ questions:
         explanation: To be in disgrace, a person must be known and disapproved of. She was not known at all.
       - id: c
         blankIndex: 0
-        text: prominence
-        explanation: Prominence is fame, which came only after her death.
+        text: splendor
+        explanation: A grand style of life is not what the clue describes. It tells us only that nobody knew her name.
       - id: d
         blankIndex: 1
-        text: compensation
+        text: income
         explanation: She had died decades earlier and could not be paid. What she had lacked was recognition.
       - id: e
         blankIndex: 1
@@ -244,23 +244,23 @@ questions:
     choices:
       - id: a
         blankIndex: 0
-        text: self-evident
-        explanation: Its defenders were laughed at, so the idea seemed absurd and not obvious.
+        text: obvious
+        explanation: Its defenders were laughed at, so the idea seemed absurd and not plainly true.
       - id: b
         blankIndex: 0
         text: outlandish
         correct: true
       - id: c
         blankIndex: 0
-        text: formidable
-        explanation: A formidable idea would demand a serious reply instead of laughter.
+        text: cogent
+        explanation: A cogent, or convincing, idea would demand a serious reply instead of laughter.
       - id: d
         blankIndex: 1
-        text: contentious
-        explanation: If the idea were still disputed, denying it would be a respectable position.
+        text: divisive
+        explanation: If the idea still split the field, denying it would be a respectable position.
       - id: e
         blankIndex: 1
-        text: antiquated
+        text: outmoded
         explanation: Nobody is laughed at for denying an outdated idea.
       - id: f
         blankIndex: 1
@@ -291,15 +291,15 @@ questions:
         explanation: A dispensation excuses people from an obligation, while a tax imposes one.
       - id: d
         blankIndex: 1
-        text: promulgated
-        explanation: To promulgate is to put into effect, but the tax was already in effect during the campaign.
+        text: enacted
+        explanation: To enact is to make into law, but the tax was already in force during the campaign.
       - id: e
         blankIndex: 1
         text: rescinded
         correct: true
       - id: f
         blankIndex: 1
-        text: perpetuated
+        text: extended
         explanation: This is what happened in the end. “Was to be” introduces the original plan.
     rationale: |
       A quick means of meeting an immediate need is an **expedient**. Since it was temporary, the plan was for it to be **rescinded**, or repealed, after the war. The last sentence reports that the plan was not kept.
@@ -390,11 +390,11 @@ questions:
         correct: true
       - id: b
         blankIndex: 0
-        text: sanctuary
-        explanation: A sanctuary is a valued refuge, but the farmers thought the marsh good for nothing.
+        text: refuge
+        explanation: A refuge is a valued shelter, but the farmers thought the marsh good for nothing.
       - id: c
         blankIndex: 0
-        text: safeguard
+        text: defense
         explanation: The marsh did protect them, but they did not know it at the time.
       - id: d
         blankIndex: 1
@@ -480,12 +480,12 @@ questions:
     choices:
       - id: a
         blankIndex: 0
-        text: provocation
-        explanation: A provocation is meant to offend, and this term is coined to avoid offense.
+        text: taunt
+        explanation: A taunt is meant to offend, and this term is coined to avoid offense.
       - id: b
         blankIndex: 0
-        text: malapropism
-        explanation: A malapropism is a comic misuse of a word, not a deliberate politeness.
+        text: solecism
+        explanation: A solecism is a blunder in language or manners, not a deliberate politeness.
       - id: c
         blankIndex: 0
         text: euphemism
@@ -504,16 +504,16 @@ questions:
         explanation: The term starts out soft and grows harsher with use.
       - id: g
         blankIndex: 2
-        text: buttressed
-        explanation: To buttress is to support, but a word now thought coarse is dropped instead of propped up.
+        text: bolstered
+        explanation: To bolster is to support, but a word now thought coarse is dropped instead of propped up.
       - id: h
         blankIndex: 2
         text: supplanted
         correct: true
       - id: i
         blankIndex: 2
-        text: foreshadowed
-        explanation: To foreshadow is to come before, and the fresh term comes afterward.
+        text: heralded
+        explanation: To herald is to announce in advance, and the fresh term comes afterward.
     rationale: |
       A polite term for something unpleasant is a **euphemism**. Over time it is **tainted**, or contaminated, by its subject, and then it is **supplanted**, or replaced, by a new one.
 
@@ -586,11 +586,11 @@ questions:
         explanation: Reprehensible means deserving blame. The experts’ mistake concerned the regime’s strength, not its morals.
       - id: d
         blankIndex: 1
-        text: adventitious
-        explanation: Adventitious means arising by chance from outside, unlike the product of long-standing weaknesses.
+        text: accidental
+        explanation: The product of weaknesses that had been visible for decades is no accident.
       - id: e
         blankIndex: 1
-        text: unfathomable
+        text: mystifying
         explanation: The books claim to explain the fall, so they do not present it as beyond understanding.
       - id: f
         blankIndex: 1

@@ -190,17 +190,17 @@ questions:
       Having lived in eleven cities by the age of forty, and having seldom troubled to unpack in any of them, the engraver left a body of work as scattered as her life was _____.
     choices:
       - id: a
-        text: cloistered
-        explanation: A cloistered life is shut away in one place, not spread over eleven cities.
+        text: secluded
+        explanation: A secluded life is shut away in one place, not spread over eleven cities.
       - id: b
-        text: impecunious
-        explanation: Impecunious means penniless. Artists who move often may be poor, but money is never mentioned.
+        text: indigent
+        explanation: Indigent means very poor. Artists who move often may be, but money is never mentioned.
       - id: c
-        text: dissolute
-        explanation: Dissolute means given to vice. It sounds like “scattered,” but moving often is no moral failing.
+        text: decadent
+        explanation: Decadent means self-indulgent and corrupt, and moving often is no moral failing.
       - id: d
-        text: sedentary
-        explanation: Sedentary means settled or inactive, the opposite of never unpacking.
+        text: sedate
+        explanation: Sedate means calm and settled, the opposite of never unpacking.
       - id: e
         text: itinerant
         correct: true
@@ -603,12 +603,12 @@ questions:
     choices:
       - id: a
         blankIndex: 0
-        text: an aftereffect
-        explanation: An aftereffect follows an event, but the lichens vanish years before the trees decline.
+        text: a residue
+        explanation: A residue is what an event leaves behind, but the lichens vanish years before the trees decline.
       - id: b
         blankIndex: 0
-        text: a refutation
-        explanation: A refutation would disprove wider damage, while the loss of lichens predicts it.
+        text: a disproof
+        explanation: The loss of lichens predicts wider damage instead of showing that there will be none.
       - id: c
         blankIndex: 0
         text: a harbinger

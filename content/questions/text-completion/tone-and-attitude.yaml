@@ -420,12 +420,12 @@ questions:
     choices:
       - id: a
         blankIndex: 0
-        text: ebullient
-        explanation: Ebullient means bubbling with enthusiasm, which constant faultfinding is not.
+        text: buoyant
+        explanation: Buoyant means cheerful, which constant faultfinding is not.
       - id: b
         blankIndex: 0
-        text: scholarly
-        explanation: A botanist might write a learned journal, but the examples are all grumbles.
+        text: erudite
+        explanation: A botanist might write an erudite, or learned, journal, but the examples are all grumbles.
       - id: c
         blankIndex: 0
         text: querulous
@@ -637,11 +637,11 @@ questions:
         correct: true
       - id: h
         blankIndex: 2
-        text: censorious
-        explanation: Censorious means harshly critical, and treating the weak that way is what a bully does.
+        text: acerbic
+        explanation: Acerbic means sharply critical, and treating the weak that way is what a bully does.
       - id: i
         blankIndex: 2
-        text: contemptuous
+        text: scornful
         explanation: Scorn for the unlucky would remove the contrast that “yet” requires.
     rationale: |
       Wit that burns is **caustic**. A bully attacks the weak, so if she was no bully she must have attacked the strong. She would **pillory**, or publicly ridicule, a minister, but was **charitable**, or lenient in judgment, toward the powerless.
@@ -762,12 +762,12 @@ questions:
         explanation: Exculpatory means clearing of blame. She does not accuse, but she still records a great wrong.
       - id: d
         blankIndex: 1
-        text: safeguard
-        explanation: A history cannot protect anyone from past owners. These readers want to hear them denounced.
+        text: bulwark
+        explanation: A bulwark is a defense, but nobody needs protection from past owners. These readers want to hear them denounced.
       - id: e
         blankIndex: 1
-        text: quibble
-        explanation: A quibble is a minor objection, far too weak for readers angry about a great wrong.
+        text: cavil
+        explanation: A cavil is a trivial objection, far too weak for readers angry about a great wrong.
       - id: f
         blankIndex: 1
         text: diatribe
