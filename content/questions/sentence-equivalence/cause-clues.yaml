@@ -77,7 +77,7 @@ questions:
         text: impeded
         correct: true
       - id: c
-        text: abolished
+        text: halted
         explanation: Freight was still crossing the borders, so trade was made difficult and not ended.
       - id: d
         text: stimulated
@@ -232,8 +232,8 @@ questions:
         text: obviate
         correct: true
       - id: c
-        text: engender
-        explanation: To engender is to give rise to, the opposite of this drug’s effect on the need.
+        text: beget
+        explanation: To beget is to give rise to, the opposite of this drug’s effect on the need.
       - id: d
         text: accentuate
         explanation: This pairs with “underscore” and would make refrigeration seem more important.
@@ -269,8 +269,8 @@ questions:
         text: impudence
         explanation: Like “insolence,” this faults the owners’ manners, which were not the trouble.
       - id: e
-        text: duplicity
-        explanation: Duplicity is deceit. Repeating the same offer is unhelpful but not dishonest.
+        text: guile
+        explanation: Guile is deceit. Repeating the same offer is unhelpful but not dishonest.
       - id: f
         text: intransigence
         correct: true
@@ -641,8 +641,8 @@ questions:
         text: fortified
         explanation: This pairs with “invigorated,” but being strengthened cannot explain a defeat.
       - id: e
-        text: bankrupted
-        explanation: The century was one of plenty, and what he thinks was lost is courage, not money.
+        text: beggared
+        explanation: Beggared means made poor. The century was one of plenty, and what he thinks was lost is courage, not money.
       - id: f
         text: enfeebled
         correct: true

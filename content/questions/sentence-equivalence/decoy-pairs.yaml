@@ -269,7 +269,7 @@ questions:
         text: supersede
         correct: true
       - id: e
-        text: resemble
+        text: mirror
         explanation: Coexisting is not an alternative to being similar, so “more often” would make no contrast.
       - id: f
         text: tolerate
@@ -300,8 +300,8 @@ questions:
         text: self-serving
         explanation: This is suitably negative and pairs with “mercenary,” but it attacks the motives that everyone accepts.
       - id: e
-        text: bellicose
-        explanation: Bellicose means warlike, an odd charge against a plan for peace through dancing.
+        text: warlike
+        explanation: This would be an odd charge against a plan for peace through dancing.
       - id: f
         text: utopian
         correct: true
@@ -393,8 +393,8 @@ questions:
         text: hesitancy
         explanation: This pairs with “reluctance,” yet he did not pause even long enough to hear the offer.
       - id: e
-        text: acrimony
-        explanation: Acrimony is bitterness, of which his quick acceptance shows no sign.
+        text: rancor
+        explanation: Rancor is bitterness, of which his quick acceptance shows no sign.
       - id: f
         text: eagerness
         correct: true
@@ -750,17 +750,17 @@ questions:
     requiredChoiceCount: 2
     difficulty: 5
     stem: |
-      The feud between the two poets sold no fewer books for being _____, though its more ardent followers felt cheated on learning that the insults had been drafted over friendly lunches with the publisher.
+      The feud between the two poets sold no fewer books for being _____, since the public had no way of knowing that the insults were drafted over friendly lunches with the publisher.
     choices:
       - id: a
         text: factious
-        explanation: Factious means inclined to form quarreling parties. That is how the poets seemed, not what the lunches revealed.
+        explanation: Factious means inclined to form quarreling parties. That is how the poets seemed, not what the lunches reveal.
       - id: b
         text: factitious
         correct: true
       - id: c
         text: vitriolic
-        explanation: Vitriolic means bitterly abusive. The insults may have sounded so, but followers felt cheated because the bitterness was not real.
+        explanation: Vitriolic means bitterly abusive. The public could see that much for itself, and the blank is what it had no way of knowing.
       - id: d
         text: interminable
         explanation: Interminable means seemingly endless, and nothing is said about how long the feud lasted.

@@ -201,7 +201,7 @@ questions:
         text: tolerated
         explanation: Tolerating someone is less than respecting her, and the blank must be more.
       - id: c
-        text: resented
+        text: hated
         explanation: This would make “respected” false, whereas an understatement is true but too weak.
       - id: d
         text: endured
@@ -543,7 +543,7 @@ questions:
         explanation: Enormities are monstrous wrongs. Confessing to them would expose the crimes that he wants to hide.
       - id: c
         text: exploits
-        explanation: Exploits are daring feats. One boasts of them, and doing so earns no name for candor.
+        explanation: Exploits are daring deeds. One boasts of them, and doing so earns no name for candor.
       - id: d
         text: foibles
         correct: true
@@ -551,7 +551,7 @@ questions:
         text: atrocities
         explanation: This pairs with “enormities,” but admitting the worst would not be misdirection.
       - id: f
-        text: triumphs
+        text: feats
         explanation: Like “exploits,” these are not faults, so recounting them would not seem frank.
     rationale: |
       What he confesses must be faults, or confessing would not look candid. But they must be much smaller than “his crimes,” or the confession would not distract from anything.

@@ -480,7 +480,7 @@ questions:
         text: synthetic
         explanation: This matches the everyday sense of “plastic,” but the fish develop their shapes naturally.
       - id: c
-        text: hereditary
+        text: inborn
         explanation: If inheritance settled the matter, siblings would look alike wherever they grew up.
       - id: d
         text: artificial
