@@ -135,7 +135,7 @@ questions:
         text: conclude that every machine sold without such a promise will fail within ten years
         explanation: Only reliable makers can offer the promise, but it does not follow that all of them do.
       - id: d
-        text: favor a machine that is sold with such a promise
+        text: prefer a machine sold with such a promise to a similar one sold without it
         correct: true
       - id: e
         text: assume that the most expensive machine available will also be the most durable

@@ -103,7 +103,7 @@ questions:
         text: Did any of the students practice their Portuguese outside of class during the year?
         explanation: This bears on why students improved, but the director concludes only that they did.
       - id: c
-        text: Did many of the students with the lowest initial scores drop out during the year?
+        text: Did many of the students with the lowest initial scores drop out before the last day?
         correct: true
       - id: d
         text: Is a score of 71 high enough to qualify a student to study at a Portuguese university?
@@ -135,7 +135,7 @@ questions:
         text: Whether the enrolled woodland shelters more rare species than the province’s other woodland
         explanation: This concerns how valuable the land is, while the governor claims only that it was saved.
       - id: d
-        text: Whether the enrolled land is mostly too steep or remote to be worth clearing
+        text: Whether most of the enrolled land is too steep or too remote to be worth clearing
         correct: true
       - id: e
         text: Whether the penalty for clearing enrolled land is larger than the annual payment

@@ -109,7 +109,7 @@ questions:
         text: The manuscripts that authors submit contain slightly fewer errors than they did before the software was introduced.
         explanation: Cleaner manuscripts should lead to cleaner books, which makes the rise stranger.
       - id: e
-        text: The proofreaders, who once caught nearly every error, now read closely only the passages that are flagged.
+        text: The proofreaders, who once caught nearly every error, now read closely only those passages that the software flags.
         correct: true
     rationale: |
       Added to the proofreaders’ usual work, the software could only reduce errors. For errors to rise, something else must have gotten worse.
@@ -222,7 +222,7 @@ questions:
         text: Arrow’s late deliveries typically missed the deadline by several days, whereas Beacon’s typically missed it by less than an hour.
         explanation: The figures count how many deliveries were late, not how late they were.
       - id: d
-        text: Both couriers were far more punctual in cities, where Beacon did most of its work and Arrow did little.
+        text: Both couriers were far more punctual in cities, where Beacon did most of its work and Arrow did very little.
         correct: true
       - id: e
         text: Arrow’s lead over Beacon was much narrower for urban deliveries, which made up exactly half of each courier’s work.
