@@ -2,6 +2,7 @@ import pytest
 from sqlalchemy import event
 
 from quartile.content.service import MAX_CACHED_BODIES, ContentCache
+from tests.api_client import get_error
 from tests.content.builders import (
     ALGEBRA,
     READING,
@@ -235,4 +236,4 @@ def test_body_is_gzipped_if_the_client_accepts_it(
 def test_invalid_since_is_refused(client, since):
     response = client.get("/content", params={"since": since})
 
-    assert (response.status_code, response.json()["error"]["code"]) == (422, "invalidRequest")
+    assert get_error(response) == (422, "invalidRequest")

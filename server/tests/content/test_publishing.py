@@ -1,4 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
@@ -10,6 +9,7 @@ from quartile.content.models import ContentMeta, Question
 from quartile.content.publishing import publish_content
 from quartile.content.source.checker import load_bank
 from quartile.content.source.problems import InvalidContentError
+from tests.api_client import run_concurrently
 from tests.content.builders import (
     ALGEBRA,
     QUESTION_FILE_NAME,
@@ -109,8 +109,7 @@ def test_concurrent_publishes_of_one_bank_create_one_version(directory, engine):
         with Session(engine) as session:
             return publish_content(session, bank)
 
-    with ThreadPoolExecutor(4) as executor:
-        results = list(executor.map(publish_in_new_session, range(4)))
+    results = run_concurrently(publish_in_new_session, range(4))
 
     assert sorted(result.added_count for result in results) == [0, 0, 0, 4]
     assert {result.content_version for result in results} == {1}

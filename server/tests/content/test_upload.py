@@ -2,6 +2,7 @@ import pytest
 from pydantic import SecretStr
 
 from quartile.content.upload import MAX_FILE_BYTES, MAX_FILE_COUNT
+from tests.api_client import get_error
 from tests.content.builders import QUESTION_FILE_NAME, build_question
 
 PUBLISHER_TOKEN = "publisher-token-that-only-the-tests-use"
@@ -25,10 +26,6 @@ def upload_files(client, files, token=PUBLISHER_TOKEN):
         files=[("files", file) for file in files],
         headers={"Authorization": f"Bearer {token}".encode()} if token else {},
     )
-
-
-def get_error(response):
-    return response.status_code, response.json()["error"]["code"]
 
 
 def test_upload_publishes_the_files(client, directory, download_content):
