@@ -5,17 +5,20 @@ import pytest
 from tests.content.builders import build_choices, build_question
 from tests.factories import build_answer
 
+CHOICES = build_choices(["3", "4", "5", "6"], correct_texts=["3"])
+
 
 @pytest.fixture
-def question_id(publish_directory, download_content):
+def question_id(directory, publish_directory, download_content):
+    directory.write_questions(build_question(choices=CHOICES))
     publish_directory()
     return download_content()["questions"][0]["id"]
 
 
 @pytest.fixture(
     params=[
-        {"stem": "Edited.", "choices": build_choices(["3.0", "4.0"], ["3.0"])[::-1]},
-        {"retired": True},
+        {"stem": "Edited.", "choices": CHOICES[::-1]},
+        {"retired": True, "choices": CHOICES},
     ],
     ids=["edited", "retired"],
 )
