@@ -2,7 +2,7 @@ subjectId: reading-comprehension
 passage:
   id: reading-comprehension-antarctic-icefish
   text: |
-    Antarctic icefishes are the only vertebrates that as adults lack hemoglobin, the protein that carries oxygen in the blood. Because cold thickens blood, the absence of red cells was once interpreted as an adaptation that spares the heart. But icefish blood carries only about a tenth as much oxygen as that of red-blooded relatives, and to compensate the fish pump a much greater volume of it, with greatly enlarged hearts, at what is estimated to be a higher total cost. The loss looks less like an improvement than like an accident that happened in a forgiving place: the Southern Ocean is rich in dissolved oxygen, and its cooling had eliminated most potential competitors. That a trait has endured for millions of years shows that its bearers could afford it, not that they profited by it.
+    Almost alone among vertebrates, adult Antarctic icefishes lack hemoglobin, the protein that carries oxygen in the blood. Because cold thickens blood, the absence of red cells was once interpreted as an adaptation that spares the heart. But icefish blood carries only about a tenth as much oxygen as that of red-blooded relatives, and to compensate the fish pump a much greater volume of it, with greatly enlarged hearts, at what is estimated to be a higher total cost. The loss looks less like an improvement than like an accident that happened in a forgiving place: the Southern Ocean is rich in dissolved oxygen, and its cooling had eliminated most potential competitors. That a trait has endured for millions of years shows that its bearers could afford it, not that they profited by it.
 questions:
   - id: reading-comprehension-antarctic-icefish-001
     topic: Detail

@@ -35,16 +35,16 @@ questions:
     format: multiSelect
     difficulty: 4
     stem: |
-      The passage suggests that the night sky would be dark in which of the following universes, each infinite and evenly strewn with stars as ours is?
+      The passage suggests that the night sky would be dark in which of the following universes, each infinite and evenly strewn with stars?
     choices:
       - id: a
-        text: One that is not expanding and whose stars have shone only as long as ours have
+        text: One that is not expanding and whose stars are as young and as widely spaced as ours
         correct: true
       - id: b
         text: One that is not expanding and whose stars have always shone behind thick dust
         explanation: Given unlimited time, the dust would heat up and radiate as much as it absorbed.
       - id: c
-        text: One that is not expanding and whose stars have always shone but are all very remote from the observer
+        text: One that is not expanding and whose stars have always shone but are much farther apart than ours
         explanation: Distance is “no help,” because every line of sight would still end on a star.
     rationale: |
       The author says that halting expansion would brighten the sky “only modestly” and that the main cause of darkness is the limited time for which stars have shone. A static universe with stars as young as ours keeps that cause. The universes with eternal stars rely on dust and distance, both of which the passage rejects.

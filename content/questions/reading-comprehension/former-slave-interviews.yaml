@@ -42,7 +42,7 @@ questions:
       The passage mentions which of the following as a circumstance that may have led informants to describe slavery too favorably?
     choices:
       - id: a
-        text: Their age at the time they were enslaved
+        text: Their age during the years they spent in slavery
         correct: true
       - id: b
         text: The economic conditions at the time they were interviewed
