@@ -107,7 +107,7 @@ questions:
         explanation: This is \(3b - 2a\), which still has to be multiplied by 4.
       - id: d
         text: \(5\)
-        explanation: This is \(2a - 3b\), the result of the opening step.
+        explanation: This is \(2a - 3b\), the result of the first step.
       - id: e
         text: \(20\)
         explanation: This is \(8a - 12b\). The question subtracts in the opposite order.

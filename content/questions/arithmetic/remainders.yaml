@@ -159,7 +159,7 @@ questions:
         text: 9
         explanation: This is how many more members would be needed to complete another row.
     rationale: |
-      Numbers that leave 4 in rows of 7 are 4, 11, 18, and so on. The earliest that also leaves 3 in rows of 5 is 18.
+      Numbers that leave 4 in rows of 7 are 4, 11, 18, and so on. The smallest that also leaves 3 in rows of 5 is 18.
 
       Both conditions recur every 35, giving 53, 88, 123, and 158. The band has 123 members, and \(123 = 11 \times 11 + 2\).
 

@@ -49,7 +49,7 @@ questions:
         text: $832.00
         explanation: This applies the full 8 percent in each half of the year.
     rationale: |
-      Each half year pays 4 percent. The opening half earns $200, raising the balance to $5,200, and the next earns 4 percent of that, or $208. The total is $408.
+      Each half year pays 4 percent. The first half earns $200, raising the balance to $5,200, and the next earns 4 percent of that, or $208. The total is $408.
 
       Divide the annual rate by the number of compounding periods in a year.
     verificationExpression: 5000*(1 + Rational(8, 100)/2)**2 - 5000
@@ -75,7 +75,7 @@ questions:
         text: The relationship cannot be determined from the information given.
         explanation: The amount, the rates, and the time are all given, so both quantities can be calculated.
     rationale: |
-      The compound interest is $60 in one year and $63.60 in the next, or $123.60 in all. The simple interest is $62.50 a year, or $125.
+      The compound interest is $60 in the first year and $63.60 in the second, or $123.60 in all. The simple interest is $62.50 a year, or $125.
 
       Compounding does little over a short period, so calculate before you assume that it wins.
     verificationExpression: |

@@ -67,7 +67,7 @@ questions:
         explanation: Subtracting 20 from 25 suggests a net gain, but the 20 percent is taken from a larger volume.
       - id: b
         text: Quantity B is greater.
-        explanation: A rise and a fall of the same percent would leave a loss, but here the fall is the smaller percent.
+        explanation: The fall does apply to a larger volume, but a fifth of that volume is exactly what April added.
       - id: c
         text: The two quantities are equal.
         correct: true

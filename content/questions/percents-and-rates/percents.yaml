@@ -213,7 +213,7 @@ questions:
         text: 30
         explanation: This is the number of remaining matches, won or lost.
     rationale: |
-      The team won 18 of the opening 40 matches. With \(r\) matches remaining, its total wins satisfy \(18 + 0.8r = 0.6(40 + r)\).
+      The team won 18 of the first 40 matches. With \(r\) matches remaining, its total wins satisfy \(18 + 0.8r = 0.6(40 + r)\).
 
       This gives \(0.2r = 6\), so \(r = 30\). The team lost 20 percent of those, or 6.
 

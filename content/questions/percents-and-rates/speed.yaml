@@ -356,7 +356,7 @@ questions:
         text: The relationship cannot be determined from the information given.
         explanation: The later speed has no stated upper limit, but no speed can win back time that has already been spent.
     rationale: |
-      Suppose that the stations are 60 miles apart. The opening 20 miles take a full hour.
+      Suppose that the stations are 60 miles apart. The first 20 miles take a full hour.
 
       The other 40 miles take some additional time, however little. The train needs more than an hour for 60 miles, so it averages less than 60 miles per hour.
 

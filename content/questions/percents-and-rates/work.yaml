@@ -212,8 +212,8 @@ questions:
         text: \(\frac{9}{13}\)
         explanation: This treats 8 and 18 as the solo times, but they are only the extra hours.
       - id: e
-        text: \(\frac{5}{7}\)
-        explanation: This compares the faster computer’s 20 hours with \(20 + 8\), adding the extra hours a second time.
+        text: \(\frac{5}{9}\)
+        explanation: This takes \(\frac{8}{18}\) as the slower computer’s share, but that fraction only compares the extra hours.
     rationale: |
       Let the shared job take \(t\) hours. Then
 
@@ -234,7 +234,7 @@ questions:
     choices:
       - id: a
         text: Quantity A is greater.
-        explanation: Nine workers would need more than 26 days for the whole road, but the full crew does the opening 8 days.
+        explanation: Nine workers would need more than 26 days for the whole road, but the full crew does the first 8 days.
       - id: b
         text: Quantity B is greater.
         explanation: Losing a quarter of the crew lengthens the remaining 12 days by a third, not by a quarter.
