@@ -1,0 +1,25 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+const VISIBILITY_TIME_MS = 5000;
+
+export type ToastKind = 'success' | 'error' | 'info';
+
+export interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
+export function showToast(
+  kind: ToastKind,
+  message: string,
+  action?: ToastAction,
+): void {
+  Toast.show({
+    type: kind,
+    text1: message,
+    props: { action },
+    visibilityTime: VISIBILITY_TIME_MS,
+  });
+  AccessibilityInfo.announceForAccessibility(message);
+}
