@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { computePercentCorrect } from '../../domain/accuracy';
+import type { Tally } from '../../domain/progressTypes';
+import type { ColorName } from '../../theme/colors';
+import { AppText } from '../AppText';
+import { ProgressBar } from '../ProgressBar';
+import { Touchable } from '../Touchable';
+
+const MIN_STRONG_PERCENT = 75;
+const MIN_FAIR_PERCENT = 55;
+
+function getAccuracyColor(percent: number): ColorName {
+  if (percent >= MIN_STRONG_PERCENT) {
+    return 'success';
+  }
+  return percent >= MIN_FAIR_PERCENT ? 'accent' : 'danger';
+}
+
+interface AccuracyBarProps {
+  label: string;
+  tally: Tally | undefined;
+  /** Shown before the percent. Defaults to "7 of 8". */
+  detail?: string;
+  onPress?: () => void;
+}
+
+export function AccuracyBar({
+  label,
+  tally = { answered: 0, correct: 0 },
+  detail,
+  onPress,
+}: AccuracyBarProps): ReactElement {
+  const { t } = useTranslation();
+  const isStarted = tally.answered > 0;
+  const percent = computePercentCorrect(tally);
+  const caption = isStarted
+    ? (detail ?? t('common.score', { ...tally }))
+    : t('common.notStarted');
+
+  const content = (
+    <>
+      <View style={styles.labels}>
+        <AppText variant="smallLabel" style={styles.name}>
+          {label}
+        </AppText>
+        <View style={styles.figures}>
+          <AppText variant="caption" color="textMuted" style={styles.caption}>
+            {caption}
+          </AppText>
+          {isStarted && (
+            <AppText variant="smallLabel">
+              {t('common.percent', { percent })}
+            </AppText>
+          )}
+        </View>
+      </View>
+      <ProgressBar progress={percent / 100} color={getAccuracyColor(percent)} />
+    </>
+  );
+
+  return onPress ? (
+    <Touchable onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible style={styles.row}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 8, paddingVertical: 7 },
+  labels: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
+  name: { flex: 1, fontSize: 14 },
+  figures: {
+    maxWidth: '55%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: 6,
+  },
+  caption: { flexShrink: 1, textAlign: 'right' },
+});

@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  LineChart,
+  type LineChartDotRenderProps,
+} from 'react-native-chart-kit/v2';
+import { Circle, G, Text as SvgText } from 'react-native-svg';
+import type { Chart } from '../../domain/contentTypes';
+import { useChartTheme } from '../../hooks/useChartTheme';
+import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
+import { useTheme } from '../../theme/theme';
+import { fonts } from '../../theme/typography';
+import { formatNumber } from '../../utils/formatting';
+
+const PLOT_HEIGHT = 230;
+/** The share of the value range left free above and below the lines, for the value labels. */
+const RANGE_PADDING_RATIO = 0.15;
+
+export function LinePlot({ chart }: { chart: Chart }): ReactElement {
+  const { colors } = useTheme();
+  const chartTheme = useChartTheme();
+  const [width, handleLayout] = useMeasuredWidth();
+
+  const rows = chart.categories.map(
+    (category, index): Record<string, unknown> => ({
+      ...Object.fromEntries(
+        chart.series.map((series, seriesIndex) => [
+          seriesIndex,
+          series.values[index],
+        ]),
+      ),
+      category,
+    }),
+  );
+  const values = chart.series.flatMap(series => series.values);
+  const minValue = Math.min(...values);
+  const maxValue = Math.max(...values);
+  const padding = (maxValue - minValue || 1) * RANGE_PADDING_RATIO;
+
+  function renderLabelledDot({
+    x,
+    y,
+    value,
+    color,
+    dataIndex,
+    seriesKey,
+  }: LineChartDotRenderProps): ReactElement {
+    const isHighest = chart.series.every(
+      series => Number(series.values[dataIndex]) <= Number(value),
+    );
+    const label = formatNumber(Number(value));
+    const labelProps = {
+      x,
+      y: isHighest ? y - 9 : y + 18,
+      fontFamily: fonts.semiBold,
+      fontSize: 12,
+      textAnchor: 'middle',
+    } as const;
+    return (
+      <G key={`${seriesKey}-${dataIndex}`}>
+        <Circle cx={x} cy={y} r={4} fill={color} />
+        <SvgText
+          {...labelProps}
+          stroke={colors.card}
+          strokeWidth={4}
+          strokeLinejoin="round"
+        >
+          {label}
+        </SvgText>
+        <SvgText {...labelProps} fill={colors.text}>
+          {label}
+        </SvgText>
+      </G>
+    );
+  }
+
+  return (
+    <View onLayout={handleLayout} style={styles.plot}>
+      {width > 0 && (
+        <LineChart
+          data={rows}
+          xKey="category"
+          series={chart.series.map((_series, seriesIndex) => ({
+            yKey: String(seriesIndex),
+            strokeWidth: 2.5,
+          }))}
+          width={width}
+          height={PLOT_HEIGHT}
+          theme={chartTheme}
+          legend={false}
+          labelStrategy="show"
+          showHorizontalGridLines
+          yDomain={[minValue - padding, maxValue + padding]}
+          // Every point has its own label, so the axis needs none.
+          formatYLabel={() => ''}
+          renderDot={renderLabelledDot}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ plot: { height: PLOT_HEIGHT } });

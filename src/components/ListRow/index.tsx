@@ -1,0 +1,66 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { IconTile } from '../IconTile';
+import { Touchable } from '../Touchable';
+
+interface ListRowProps {
+  icon: LucideIcon;
+  title: string;
+  subtitle?: string;
+  onPress?: () => void;
+  isDestructive?: boolean;
+  /** Defaults to a chevron on a row that can be pressed; null shows nothing. */
+  trailing?: ReactNode;
+}
+
+export function ListRow({
+  icon,
+  title,
+  subtitle,
+  onPress,
+  isDestructive = false,
+  trailing = onPress && (
+    <Icon icon={ChevronRight} color="textMuted" size={18} />
+  ),
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      <IconTile icon={icon} isDestructive={isDestructive} />
+      <View style={styles.text}>
+        <AppText variant="label" color={isDestructive ? 'danger' : 'text'}>
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="caption" color="textMuted">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+    </>
+  );
+
+  return onPress ? (
+    <Touchable onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible style={styles.row}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: 12,
+  },
+  text: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,129 @@
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { parseInlineText } from '../../domain/richText/parseRichText';
+import { getSpokenText, getWrittenText } from '../../domain/richText/plainText';
+import { useFontScale } from '../../hooks/useFontScale';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import { BUTTON_HEIGHT, radii } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/theme';
+import { AppText } from '../AppText';
+import { InlineText } from '../RichText';
+import { type MarkState, SelectionMark } from '../SelectionMark';
+import { Touchable } from '../Touchable';
+
+export type ChoiceVerdict = 'correct' | 'incorrect' | 'omitted';
+
+interface ChoiceRowProps {
+  text: string;
+  role: 'radio' | 'checkbox';
+  isPicked: boolean;
+  isStruckOut: boolean;
+  verdict: ChoiceVerdict | null;
+  /** Absent when the choice is read-only. */
+  actions?: { pick: () => void; toggleStrikeOut: () => void };
+}
+
+function getMarkState(
+  verdict: ChoiceVerdict | null,
+  isPicked: boolean,
+): MarkState {
+  if (verdict === null) {
+    return isPicked ? 'picked' : 'unpicked';
+  }
+  return verdict === 'incorrect' ? 'incorrect' : 'correct';
+}
+
+export function ChoiceRow({
+  text,
+  role,
+  isPicked,
+  isStruckOut,
+  verdict,
+  actions,
+}: ChoiceRowProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const spans = useMemo(() => parseInlineText(text), [text]);
+  const maxLengthBesideVerdict =
+    (useIsNarrowLayout() ? 12 : 18) / useFontScale() ** 2;
+  const isVerdictBeside =
+    getWrittenText(spans).length <= maxLengthBesideVerdict;
+  const markState = getMarkState(verdict, isPicked);
+  const verdictLabel = verdict && t(`question.verdicts.${verdict}`);
+  const labelParts = [
+    getSpokenText(spans),
+    verdict && t(`question.spokenVerdicts.${verdict}`),
+    isStruckOut && t('question.struckOut'),
+  ];
+
+  return (
+    <Touchable
+      role={role}
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-checked={isPicked}
+      disabled={!actions}
+      onPress={actions?.pick}
+      onLongPress={actions?.toggleStrikeOut}
+      accessibilityActions={
+        actions && [
+          {
+            name: 'strikeOut',
+            label: t(
+              isStruckOut ? 'question.restoreChoice' : 'question.strikeOut',
+            ),
+          },
+        ]
+      }
+      onAccessibilityAction={actions?.toggleStrikeOut}
+      style={[
+        styles.choice,
+        styles[markState],
+        verdict === 'omitted' && styles.omitted,
+      ]}
+    >
+      <SelectionMark
+        shape={role === 'radio' ? 'circle' : 'square'}
+        state={markState}
+      />
+      <View style={[styles.content, isVerdictBeside && styles.contentRow]}>
+        <View style={isVerdictBeside && styles.content}>
+          <InlineText
+            source={text}
+            variant="reading"
+            color={isStruckOut ? 'textMuted' : 'text'}
+            isStruckOut={isStruckOut}
+          />
+        </View>
+        {verdictLabel && (
+          <AppText
+            variant="badge"
+            color={verdict === 'incorrect' ? 'danger' : 'success'}
+          >
+            {verdictLabel}
+          </AppText>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  choice: {
+    minHeight: BUTTON_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: radii.control,
+    borderWidth: 1,
+  },
+  unpicked: { borderColor: colors.border, backgroundColor: colors.card },
+  picked: { borderColor: colors.primary, backgroundColor: colors.accentSoft },
+  correct: { borderColor: colors.success, backgroundColor: colors.successSoft },
+  incorrect: { borderColor: colors.danger, backgroundColor: colors.dangerSoft },
+  omitted: { borderStyle: 'dashed' },
+  content: { flex: 1, gap: 4 },
+  contentRow: { flexDirection: 'row', alignItems: 'center' },
+}));

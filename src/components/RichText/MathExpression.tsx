@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+import { getSpokenText, getWrittenText } from '../../domain/richText/plainText';
+import { useFontScale } from '../../hooks/useFontScale';
+import { typesetMath } from '../../services/math/typesetMath';
+import { useTheme } from '../../theme/theme';
+import { typography } from '../../theme/typography';
+import { AppText } from '../AppText';
+import type { TextAppearance } from './TextSpans';
+
+/** The distance from the middle of a line of Source Serif to its baseline. */
+const BASELINE_OFFSET_EM = 0.35;
+/** Inline math wider than this may exceed its line on a small phone, so it can scroll. */
+const MAX_STATIC_WIDTH = 100;
+
+interface MathExpressionProps extends TextAppearance {
+  tex: string;
+  mode: 'inline' | 'display';
+}
+
+/** Math padded so that centring it on a line of text puts both on one baseline. */
+export function MathExpression({
+  tex,
+  mode,
+  variant,
+  color = 'text',
+}: MathExpressionProps): ReactElement {
+  const { colors } = useTheme();
+  const fontSize = typography[variant].fontSize * useFontScale();
+  const math = typesetMath(tex, mode);
+
+  if (!math) {
+    return (
+      <AppText variant={variant} color={color}>
+        {getWrittenText([{ kind: 'math', tex }])}
+      </AppText>
+    );
+  }
+
+  const width = math.widthEm * fontSize;
+  const height = math.heightEm * fontSize;
+  const extentBelowMiddle = (math.depthEm + BASELINE_OFFSET_EM) * fontSize;
+  const extentAboveMiddle = height - extentBelowMiddle;
+  const halfHeight = Math.max(extentAboveMiddle, extentBelowMiddle) + 1;
+
+  const drawing = (
+    <View
+      style={{
+        height: 2 * halfHeight,
+        paddingTop: halfHeight - extentAboveMiddle,
+      }}
+    >
+      <SvgXml
+        xml={math.svg}
+        width={width}
+        height={height}
+        color={colors[color]}
+      />
+    </View>
+  );
+
+  return width > MAX_STATIC_WIDTH ? (
+    <ScrollView
+      horizontal
+      persistentScrollbar
+      alwaysBounceHorizontal={false}
+      style={styles.scrollView}
+    >
+      {drawing}
+    </ScrollView>
+  ) : (
+    drawing
+  );
+}
+
+export function DisplayMath({
+  tex,
+  ...appearance
+}: { tex: string } & TextAppearance): ReactElement {
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={getSpokenText([{ kind: 'math', tex }])}
+      style={styles.display}
+    >
+      <MathExpression tex={tex} mode="display" {...appearance} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, flexShrink: 1 },
+  display: { flexDirection: 'row', justifyContent: 'center' },
+});

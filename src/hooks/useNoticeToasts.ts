@@ -1,0 +1,21 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../utils/toast';
+import { useNoticeStore } from './useStores';
+
+/** Shows the notices that background work raises. Simultaneous notices share one toast. */
+export function useNoticeToasts(): void {
+  const { t } = useTranslation();
+  const notices = useNoticeStore(state => state.notices);
+  const clearNotices = useNoticeStore(state => state.clearNotices);
+
+  useEffect(() => {
+    if (notices.length > 0) {
+      showToast(
+        'info',
+        notices.map(notice => t(`notices.${notice}`)).join('\n'),
+      );
+      clearNotices();
+    }
+  }, [notices, clearNotices, t]);
+}

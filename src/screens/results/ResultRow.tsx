@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ListRow } from '../../components/ListRow';
+import { QuestionRow } from '../../components/QuestionRow';
+import { SelectionMark } from '../../components/SelectionMark';
+import type { TestItem } from '../../domain/progressTypes';
+import { useContentStore } from '../../hooks/useStores';
+import { formatDuration } from '../../utils/formatting';
+
+interface ResultRowProps {
+  sessionId: string;
+  item: TestItem;
+}
+
+export const ResultRow = memo(function ResultRowContent({
+  sessionId,
+  item: { questionId, position, answer },
+}: ResultRowProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const catalog = useContentStore(state => state.catalog);
+  const question = catalog.questionsById.get(questionId);
+  const outcome = answer?.correct ? 'correct' : 'incorrect';
+  const durationMs = answer?.durationMs ?? null;
+  const openReview = (): void =>
+    navigation.navigate('Review', { questionId, sessionId });
+
+  if (!question) {
+    return (
+      <ListRow
+        icon={CloudDownload}
+        title={t('results.notDownloaded')}
+        subtitle={t(`question.outcomes.${outcome}`)}
+        onPress={openReview}
+      />
+    );
+  }
+  return (
+    <QuestionRow
+      question={question}
+      details={[
+        String(position + 1),
+        catalog.subjectsById.get(question.subjectId)?.name,
+        durationMs === null ? undefined : formatDuration(durationMs),
+        question.retired ? t('common.retired') : undefined,
+      ]}
+      leading={
+        <View role="img" aria-label={t(`question.outcomes.${outcome}`)}>
+          <SelectionMark shape="circle" state={outcome} />
+        </View>
+      }
+      onPress={openReview}
+    />
+  );
+});

@@ -1,0 +1,106 @@
+import Play from 'lucide-react-native/icons/play';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AccuracyBar } from '../../components/AccuracyBar';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { CardHeader } from '../../components/CardHeader';
+import { RowGroup } from '../../components/RowGroup';
+import { ScoreOverview } from '../../components/ScoreRing';
+import { Screen } from '../../components/Screen';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { SummaryCard } from '../../components/SummaryCard';
+import { TipRow } from '../../components/TipRow';
+import { TopBar } from '../../components/TopBar';
+import { computePercentCorrect } from '../../domain/accuracy';
+import type { TestCriteria } from '../../domain/questionPool';
+import { summarizeSubject } from '../../domain/subjectInsights';
+import { useFocusedProgress } from '../../hooks/useFocusedProgress';
+import { useContentStore } from '../../hooks/useStores';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function SubjectScreen({
+  navigation,
+  route,
+}: ScreenProps<'Subject'>): ReactElement {
+  const { t } = useTranslation();
+  const { subjectId } = route.params;
+  const { stats } = useFocusedProgress();
+  const catalog = useContentStore(state => state.catalog);
+  const stat = stats.subjectStats.get(subjectId);
+  const { topics, difficultyBands } = summarizeSubject(
+    subjectId,
+    catalog,
+    stats,
+  );
+  const questionCount = topics.reduce(
+    (total, topic) => total + topic.questionCount,
+    0,
+  );
+
+  function openTestSetup(filters?: Partial<TestCriteria>): void {
+    navigation.navigate('TestSetup', { subjectIds: [subjectId], ...filters });
+  }
+
+  return (
+    <Screen>
+      <TopBar title={catalog.subjectsById.get(subjectId)?.name} />
+      <ScreenScrollView>
+        <SummaryCard>
+          <ScoreOverview percent={stat ? computePercentCorrect(stat) : 0}>
+            <AppText variant="subtitle" color="onSummaryCard">
+              {stat ? t('common.score', { ...stat }) : t('common.notStarted')}
+            </AppText>
+            <AppText variant="caption" color="onSummaryCardMuted">
+              {t('subject.questionCount', { count: questionCount })}
+            </AppText>
+          </ScoreOverview>
+          <Button
+            variant="accent"
+            icon={Play}
+            label={t('subject.practise')}
+            onPress={openTestSetup}
+          />
+        </SummaryCard>
+        <Card>
+          <CardHeader
+            title={t('subject.byTopic')}
+            caption={t('subject.tapToPractise')}
+          />
+          <View>
+            {topics.map(({ topic, tally }) => (
+              <AccuracyBar
+                key={topic}
+                label={topic}
+                tally={tally}
+                onPress={() => openTestSetup({ topic })}
+              />
+            ))}
+          </View>
+        </Card>
+        <Card>
+          <CardHeader title={t('subject.byDifficulty')} />
+          <View>
+            {difficultyBands.map(({ band, tally }) => (
+              <AccuracyBar
+                key={band}
+                label={t(`difficulty.${band}`)}
+                tally={tally}
+                onPress={() => openTestSetup({ difficultyBand: band })}
+              />
+            ))}
+          </View>
+        </Card>
+        <RowGroup>
+          {catalog.activeTips
+            .filter(tip => tip.subjectId === subjectId)
+            .map(tip => (
+              <TipRow key={tip.id} tip={tip} />
+            ))}
+        </RowGroup>
+      </ScreenScrollView>
+    </Screen>
+  );
+}
