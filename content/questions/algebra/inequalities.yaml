@@ -407,13 +407,13 @@ questions:
     choices:
       - id: a
         text: 15
-        explanation: This divides the fee by the sum of the two prices. The saving on each poster is their difference.
+        explanation: This divides the fee by the sum of the two prices and rounds up. The saving on each poster is their difference.
       - id: b
         text: 24
         explanation: This compares the other shop’s total with the $45 fee alone, ignoring the $1.20 per poster.
       - id: c
         text: 38
-        explanation: This divides the fee by $1.20 instead of by the $0.75 saved on each poster.
+        explanation: This divides the fee by $1.20 and rounds up, but the saving on each poster is only $0.75.
       - id: d
         text: 60
         explanation: At 60 posters both shops charge $117, so neither costs less.

@@ -421,7 +421,7 @@ questions:
         explanation: This halves the width a second time. A border this narrow has an area of only 32.25 square inches.
       - id: b
         text: 1
-        explanation: A 1-inch border makes the outer rectangle 10 by 14, so its area is 44 square inches.
+        explanation: A 1-inch border makes the outer rectangle 10 by 14, so the border’s area is only 44 square inches.
       - id: c
         text: 1.5
         correct: true

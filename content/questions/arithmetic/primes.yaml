@@ -166,7 +166,7 @@ questions:
 
       That is true of \(57 = 3 \times 19\), of \(74 = 2 \times 37\), and of \(119 = 7 \times 17\). Each of the other numbers has a repeated prime, only one prime, or three.
 
-      Two facts decide many questions about primes: 2 is one, and 1 is not.
+      Two facts decide many questions about primes: 2 is prime, and 1 is not.
     verificationExpression: |
       lambda value: value in [p*q for p, q in itertools.combinations(primerange(2, 120), 2)]
   - id: arithmetic-primes-007
