@@ -38,7 +38,7 @@ questions:
       A writer who agrees is about to introduce the opposing view. Which sentence presents that view most fairly?
     choices:
       - id: a
-        text: Defenders of homework argue that brief daily practice fixes skills and keeps parents informed.
+        text: Defenders of homework argue that brief daily practice builds skills and keeps parents informed.
         correct: true
       - id: b
         text: Defenders of homework argue that young children should spend every waking hour at a desk and have no need for play.
@@ -237,7 +237,7 @@ questions:
     stem: |
       **Issue:** Hikers who need to be rescued should pay the cost of their rescue.
 
-      A writer who disagrees faces this objection: “We make drivers pay to have their cars towed, so we should make hikers pay to be rescued.” Which reply identifies a difference between the cases that gives a reason to treat them differently?
+      A writer who disagrees faces this objection: “We make drivers pay to have their cars towed, so we should make hikers pay to be rescued.” Which reply identifies a difference between the cases that counts against charging hikers?
     choices:
       - id: a
         text: Cars generally break down on paved roads, while hikers generally get into trouble on unpaved trails.
@@ -283,7 +283,7 @@ questions:
         text: Executors who publish against instructions can give the proceeds to charity, so that they gain nothing by it.
         explanation: This clears the executor of greed, but a promise broken unselfishly is still broken.
     rationale: |
-      “However great the benefit” tells you that the objection is one of principle. More facts about good or harmless results cannot touch it. The writer has to examine the principle itself, and only the reply about why promises bind does so, by arguing that the duty ends when that person dies.
+      “However great the benefit” tells you that the objection is one of principle. More facts about good or harmless results cannot touch it. The writer has to examine the principle itself, and only the reply about why promises bind does so, by arguing that the duty ends with the death of the person to whom the promise was made.
 
       That reply can be disputed, but the dispute would at last be about the opponent’s actual claim.
 

@@ -216,7 +216,7 @@ questions:
         text: Across a sample of fifty thousand children, those who play an instrument are far likelier to finish their homework.
         explanation: A large sample makes the association more certain but does not show which way the cause runs.
       - id: c
-        text: Children who won lessons in a lottery later worked longer at hard puzzles than children who entered and lost.
+        text: After one school required lessons of every pupil, persistence rose there but not at similar schools nearby.
         correct: true
       - id: d
         text: Children who take lessons are more persistent than others even when their families have the same income.
@@ -225,7 +225,7 @@ questions:
         text: Experienced music teachers report that their most persistent pupils are the ones who make the fastest progress.
         explanation: This shows persistence helping with music, not music creating persistence.
     rationale: |
-      The reply says that the two groups of children differed before any lessons began. To answer it, you need groups that started out alike. All the lottery entrants wanted lessons, and chance alone decided who got them, so a later difference can be credited to the lessons.
+      The reply says that the two groups of children differed before any lessons began. To answer it, you need a case in which character did not decide who took lessons. Where every pupil had to take them, no child could opt in or drop out, and the similar schools show that persistence was not rising anyway.
 
       When you claim a cause, look for a comparison in which people did not sort themselves.
 

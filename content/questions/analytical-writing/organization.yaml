@@ -246,27 +246,29 @@ questions:
     stem: |
       **Issue:** Organizations should fill their top positions by promoting from within.
 
-      An essay argues that insiders are the better choice in good times and outsiders in bad. Its four body paragraphs describe, in order, an insider who sustained a thriving airline, an outsider who rescued a failing orchestra, an outsider who disrupted a thriving museum, and an insider who could not save a failing retailer.
+      A writer’s thesis is that insiders are the better choice in good times and outsiders in bad. Each half of the essay is to support one half of the thesis by comparing two examples. So far the writer has three: an insider who sustained a thriving airline, an outsider who rescued a failing orchestra, and an outsider who damaged a thriving museum.
 
-      Which pairing of the examples would let each half of the essay prove one half of the thesis by direct comparison?
+      Which addition best completes the plan?
     choices:
       - id: a
-        text: The airline with the museum, and then the orchestra with the retailer
+        text: An insider who could not save a failing retailer, paired with the orchestra
         correct: true
       - id: b
-        text: The airline with the retailer, and then the orchestra with the museum
-        explanation: This puts the insiders together and the outsiders together, so neither half compares an insider with an outsider.
+        text: An insider who could not save a failing retailer, paired with the airline
+        explanation: The example is right, but this puts the insiders together and the outsiders together, so neither half compares an insider with an outsider.
       - id: c
-        text: The airline with the orchestra, and then the museum with the retailer
-        explanation: This groups successes and then failures. Within each pair both the leader and the circumstances differ, so neither pair isolates anything.
+        text: An insider who turned around a failing retailer, paired with the orchestra
+        explanation: The comparison is direct, but it shows an insider doing as well as an outsider in bad times, which undercuts the thesis.
       - id: d
-        text: The airline on its own, and then the other three examples together
-        explanation: Alone, the airline shows that an insider can do well in good times but not that an outsider would do worse.
+        text: An insider who sustained a thriving retailer, paired with the museum
+        explanation: This pair covers good times, but it leaves the airline with the orchestra, and the essay never shows how an insider fares in bad times.
       - id: e
-        text: The orchestra on its own, and then the other three examples together
-        explanation: This separates the orchestra from the retailer, the only other case of an organization in trouble.
+        text: An outsider who quickly turned around a failing retailer, paired with the museum
+        explanation: This compares two outsiders. It shows when outsiders do best, not whether they do better than insiders.
     rationale: |
-      The thesis makes two comparisons: insider against outsider in good times, and the same in bad times. The airline and the museum were both thriving, and the insider did better. The orchestra and the retailer were both failing, and the outsider did better.
+      The thesis makes two comparisons: insider against outsider in good times, and the same in bad times. The airline and the museum supply the one for good times, since both were thriving and the insider did better.
+
+      That leaves the orchestra, where an outsider succeeded in bad times. Its partner must be an insider who faced bad times and did worse.
 
       Let the divisions of your thesis decide the divisions of your essay, whatever order the examples occurred to you in.
 

@@ -68,20 +68,20 @@ questions:
       In assessing the engineer’s proposal, it would be most helpful to determine which of the following?
     choices:
       - id: a
-        text: Whether the bacterium remains active in soil that is near or below the freezing point
+        text: Whether the bacterium can break down diesel fuel in very cold soil
         correct: true
       - id: b
         text: Whether the bacterium can break down gasoline as well as diesel fuel
         explanation: The spill is of diesel, so the bacterium’s effect on other fuels is irrelevant.
       - id: c
-        text: Whether the spill was caused by faulty equipment or by human error
-        explanation: The cause matters for preventing another spill, not for cleaning up this one.
+        text: Whether the bacterium can break down diesel fuel floating on seawater
+        explanation: The bacterium is to be spread on the ground, so it does not need to work at sea.
       - id: d
         text: Whether the station could generate its power without using diesel fuel
         explanation: A change of fuel would do nothing about the diesel already in the ground.
       - id: e
-        text: Whether the engineer took part in the research that led to the discovery
-        explanation: The bacterium will work or fail regardless of who suggested using it.
+        text: Whether the bacterium is closely related to others that break down fuel
+        explanation: The tests already show that this bacterium breaks down diesel. Its ancestry would not show that it can do so at the station.
     rationale: |
       The evidence comes from warm tanks, and the proposal concerns very cold ground. The engineer assumes that the result will carry over.
 

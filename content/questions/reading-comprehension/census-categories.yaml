@@ -2,7 +2,7 @@ subjectId: reading-comprehension
 passage:
   id: reading-comprehension-census-categories
   text: |
-    Between 1960 and 1990 the number of people recorded as American Indian in the United States census more than tripled, an increase far greater than births, deaths and migration can explain. A change of procedure is part of the story: race, formerly entered by an enumerator on the basis of observation, came to be reported by respondents themselves, and many city dwellers whom a stranger would have classified otherwise could now say who they were. But a change of procedure should produce a single jump, whereas the unexplained growth continued from census to census. The sociologist Joane Nagel has attributed it largely to the political activism of the period, which made people of Native ancestry readier to claim an identity that earlier policies had pressed their families to abandon. Whatever its causes, the shift complicates the measurement of social progress. Those who newly identified themselves as Indian were, on average, more urban and better educated than those who had always done so, and a comparison of successive censuses would therefore show gains for the group even if no individual’s circumstances had changed.
+    Between 1950 and 1990 the number of people recorded as American Indian in the United States census grew about fivefold, an increase far greater than births, deaths and migration can explain. A change of procedure is part of the story: race, formerly entered by an enumerator on the basis of observation, came to be reported by respondents themselves, and many city dwellers whom a stranger would have classified otherwise could now say who they were. But a change of procedure should produce a single jump, whereas the unexplained growth continued from census to census. The sociologist Joane Nagel has stressed the role of the political activism of the 1960s and 1970s, which made people of Native ancestry readier to claim an identity that earlier policies had pressed their families to abandon. Whatever its causes, the shift complicates the measurement of social progress. Those who newly identified themselves as Indian were, on average, more urban and better educated than those who had always done so, and a comparison of successive censuses would therefore show gains for the group even if no individual’s circumstances had changed.
 questions:
   - id: reading-comprehension-census-categories-001
     topic: Detail
@@ -18,7 +18,7 @@ questions:
         text: enumerators went on classifying the residents of cities
         explanation: City dwellers are the people said to have gained the chance to classify themselves.
       - id: c
-        text: birth rates rose sharply during the same three decades
+        text: birth rates rose sharply during the same four decades
         explanation: The growth in question is what remains after births are counted.
       - id: d
         text: few respondents knew that the procedure had changed

@@ -45,7 +45,7 @@ questions:
         explanation: This sense fits a wish, not a service.
       - id: c
         text: rare
-        explanation: The author denies that the services must become less available.
+        explanation: Wages are said to raise what the services cost. Nothing is said about their becoming scarce.
       - id: d
         text: essential
         explanation: Teaching and nursing may be essential, but wages do not make them so.

@@ -12,16 +12,16 @@ questions:
       Which of the following best captures the author’s position on Jevons’s argument?
     choices:
       - id: a
-        text: It was mistaken even about the steam engines of his own day.
-        explanation: The author explains why it was plausible in his day.
+        text: It is plausible for households but doubtful for industries.
+        explanation: This reverses the author’s contrast. The argument suited the industries of Jevons’s day and does not suit the modern household.
       - id: b
-        text: It shows that efficiency standards are generally self-defeating.
-        explanation: This is the use of the argument that the author resists.
+        text: It is overstated but shows that most efficiency standards backfire.
+        explanation: The author does think it overstated, but finds reason only to trim the expected savings, not to conclude that most standards increase fuel use.
       - id: c
         text: It holds under some conditions but is applied too broadly.
         correct: true
       - id: d
-        text: It has been confirmed by studies of driving and home heating.
+        text: It has been largely confirmed by studies of driving and home heating.
         explanation: Those studies find that most of the savings remain.
       - id: e
         text: It was once valid but has no application in the modern world.

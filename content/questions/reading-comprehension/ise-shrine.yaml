@@ -46,7 +46,7 @@ questions:
         text: the surrounding forests
         explanation: Forests are not mentioned.
       - id: c
-        text: the skills needed to build it
+        text: the skills of the builders
         correct: true
       - id: d
         text: the ruins of earlier buildings

@@ -6,7 +6,7 @@ passage:
 
     It is tempting to read the two episodes as a fable in which a bold scientist hardens into a dogmatist. Yet it is difficult to name any rule of method that Le Verrier observed in the first case and violated in the second. A theory yields predictions only in company with auxiliary assumptions, among them an inventory of the bodies present, and a failed prediction shows that something in the ensemble is false without showing what. On both occasions Le Verrier suspected the inventory, which had been revised before, rather than the theory, which had survived every previous challenge. Indeed, his grounds were better on the second occasion, since they now included Neptune.
 
-    Some philosophers conclude that the decision to give up a theory is therefore beyond the reach of reason, a matter of temperament or fashion. But that no single observation compels the decision does not mean that no accumulation of observations can warrant it. As searches during successive eclipses failed to confirm Vulcan, its advocates retreated to swarms of asteroids and then to diffuse dust, each proposal recommended chiefly by being harder to see than the last. The Neptune hypothesis had exposed itself to refutation on a single night; these seemed framed to avoid it. Even so, most astronomers retained Newton’s theory until there was a rival from which Mercury’s motion followed without special adjustment, and their conservatism was hardly unreasonable. A theory that fails in one place is still a better guide than no theory at all.
+    Some philosophers conclude that the decision to give up a theory is therefore beyond the reach of reason, a matter of temperament or fashion. But that no single observation compels the decision does not mean that no accumulation of observations can warrant it. As searches during successive eclipses failed to confirm Vulcan, believers in the unseen matter retreated to swarms of asteroids, a possibility that Le Verrier himself had raised, and then to diffuse dust, each proposal recommended chiefly by being harder to see than the last. The Neptune hypothesis had exposed itself to refutation on a single night; these seemed framed to avoid it. Even so, most astronomers retained Newton’s theory until there was a rival from which Mercury’s motion followed without special adjustment, and their conservatism was hardly unreasonable. A theory that fails in one place is still a better guide than no theory at all.
 questions:
   - id: reading-comprehension-neptune-and-vulcan-001
     topic: Main idea
@@ -16,7 +16,7 @@ questions:
       Which of the following best expresses the central claim of the passage?
     choices:
       - id: a
-        text: An early success can make a scientist unduly reluctant to question the theory that produced it.
+        text: Boldness serves science well, but an early success can harden it into dogmatism.
         explanation: This is the “fable” that the author calls tempting and then rejects.
       - id: b
         text: Because any theory can be shielded from refutation, the choice between theories is ultimately a matter of temperament.
@@ -25,10 +25,10 @@ questions:
         text: A hypothesis that invokes unobserved objects is less scientific than one that revises an accepted law.
         explanation: The Neptune hypothesis invoked an unobserved object and is treated as exemplary.
       - id: d
-        text: Astronomers should have discarded Newton’s theory once the searches for Vulcan had repeatedly failed.
+        text: Although Vulcan was a reasonable conjecture, Newton’s theory should have been discarded once the searches failed.
         explanation: The author calls their retention of the theory “hardly unreasonable.”
       - id: e
-        text: Although a failed prediction does not itself dictate that a theory be abandoned, such decisions can still rest on good reasons.
+        text: No one failed prediction dictates that a theory be abandoned, but the decision can still be rational.
         correct: true
     rationale: |
       The author rejects two readings of the history. Against the view that Le Verrier broke a rule, the passage argues that a failed prediction does not show which assumption is false. Against the view that theory choice is therefore irrational, it argues that accumulated failures and the arrival of a better rival can warrant a change.

@@ -2,9 +2,9 @@ subjectId: reading-comprehension
 passage:
   id: reading-comprehension-period-instruments
   text: |
-    The musicians who, in the decades after 1950, began playing Bach on the instruments of his time claimed to be removing accumulated layers of Romantic sentiment, as a restorer removes varnish. Their performances were light, quick and metrically strict. The musicologist Richard Taruskin observed that these were precisely the qualities prized by Stravinsky and other modernists, and that the performers were selective in their obedience: where old treatises recommended small ensembles, they complied, but where the same sources described liberties of tempo, they tended to look away. The supposedly historical style, he concluded, was the most modern style around.
+    The musicians who, in the decades after 1950, began playing Bach on the instruments of his time claimed to be removing accumulated layers of Romantic sentiment, as a restorer removes varnish. Their performances were light, quick and metrically strict. The musicologist Richard Taruskin observed that these were precisely the qualities prized by Stravinsky and other modernists, and that the performers were selective in their obedience to history. (They readily adopted the small ensembles recorded in old documents, for instance, but made much less of the liberties of tempo described in old treatises.) The supposedly historical style, he concluded, was a creation of the twentieth century.
 
-    This argument is often cited as a debunking, and the performers at first received it as one. But Taruskin admired many of their performances. A style that expressed the taste of its own age seemed to him authentic in a more important sense than any reconstruction could be. His quarrel was with the habit of attributing one’s preferences to the dead, which relieves a performer of responsibility for them and converts a rival’s different preferences into errors of fact.
+    This argument is often cited as a debunking, and some of the performers at first received it as one. But Taruskin admired many of their performances. A style that expressed the taste of its own age seemed to him authentic in a more important sense than any reconstruction could be. His quarrel was with the habit of attributing one’s preferences to the dead, which relieves a performer of responsibility for them and converts a rival’s different preferences into errors of fact.
 questions:
   - id: reading-comprehension-period-instruments-001
     topic: Attitude
@@ -53,9 +53,9 @@ questions:
         explanation: The modernists prized metrical strictness.
       - id: e
         text: explain why the performers preferred to play in small ensembles
-        explanation: Small ensembles are a separate recommendation, mentioned for contrast.
+        explanation: Small ensembles are a separate historical practice, mentioned for contrast.
     rationale: |
-      The performers followed the sources where the sources agreed with modern taste and ignored them where they did not. Flexible tempo is the ignored advice, and it reveals which authority really ruled.
+      The performers followed the sources where the sources agreed with modern taste and slighted them where they did not. Flexible tempo is the neglected evidence, and it reveals which authority really ruled.
 
       To learn which of two motives is stronger, look at the case in which they conflict.
   - id: reading-comprehension-period-instruments-003
