@@ -37,6 +37,13 @@ module.exports = {
       displayName: 'logic',
       testMatch: ['**/*.test.ts', '!**/*.integration.test.ts'],
     },
+    {
+      ...sharedConfig,
+      displayName: 'integration',
+      globalSetup: '<rootDir>/dev/testing/integration/globalSetup.ts',
+      globalTeardown: '<rootDir>/dev/testing/integration/globalTeardown.ts',
+      testMatch: ['**/*.integration.test.ts'],
+    },
     createScreenProject('ios'),
     createScreenProject('android'),
   ],

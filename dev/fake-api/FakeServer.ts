@@ -95,6 +95,11 @@ export class FakeServer {
     };
   };
 
+  /** Returns the code that the real server would have mailed to `email`. */
+  readResetCode(email: string): string | null {
+    return this.accounts.findUser(email)?.resetCode ?? null;
+  }
+
   private handleTokenRequest<Body>(handler: () => Body): Promise<Body> {
     return this.handleRequest(() => {
       if (this.isUnauthorized) {
@@ -110,7 +115,7 @@ export class FakeServer {
     }
     try {
       // Serializing keeps the app from sharing objects with the server's rows.
-      return JSON.parse(JSON.stringify(handler() ?? null)) as Body;
+      return JSON.parse(JSON.stringify({ body: handler() })).body as Body;
     } finally {
       await this.delayResponse(this.delayMs);
     }

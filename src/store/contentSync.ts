@@ -44,7 +44,14 @@ export async function syncContent(
   stores: ContentSyncStores,
   options: ContentSyncOptions = { notifyOnFailure: false },
 ): Promise<void> {
-  await stores.queryClient.query(createContentQueryOptions(stores, options));
+  const { queryClient } = stores;
+  const queryOptions = createContentQueryOptions(stores, options);
+  // `query` skips a fresh result, and a clock that was set back makes the last result look fresh.
+  await queryClient.invalidateQueries({
+    queryKey: queryOptions.queryKey,
+    refetchType: 'none',
+  });
+  await queryClient.query(queryOptions);
 }
 
 /** The first attempt can join a request that was sent before the publish; the second cannot. */

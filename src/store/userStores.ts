@@ -40,6 +40,15 @@ export function createUserStores({
   contentSyncStores,
   logger,
 }: UserStoresOptions): UserStores {
+  // Stores are notified in creation order, so these have the data before `isRestored` is true.
+  const dataStores = {
+    progressStore: createProgressStore(
+      repository,
+      () => contentSyncStores.contentStore.getState().catalog,
+    ),
+    favouritesStore: createFavouritesStore(repository),
+    preferencesStore: createPreferencesStore(repository),
+  };
   const { syncStore, syncLoop } = createSyncStore({
     repository,
     client,
@@ -52,12 +61,7 @@ export function createUserStores({
   const queryClient = createQueryClient();
 
   return {
-    progressStore: createProgressStore(
-      repository,
-      () => contentSyncStores.contentStore.getState().catalog,
-    ),
-    favouritesStore: createFavouritesStore(repository),
-    preferencesStore: createPreferencesStore(repository),
+    ...dataStores,
     rankStore: createRankStore(repository, client, syncLoop),
     reportsStore: createReportsStore(repository),
     syncStore,

@@ -1,0 +1,7 @@
+subjects:
+  - id: text-completion
+    name: Text Completion
+    section: verbal
+  - id: sentence-equivalence
+    name: Sentence Equivalence
+    section: verbal
