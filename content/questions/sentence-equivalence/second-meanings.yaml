@@ -31,7 +31,7 @@ questions:
 
       As an adjective, **grave** means **serious**.
 
-      If a choice makes no sense as a noun, check whether it can be the part of speech that the other choices are.
+      All six choices share one part of speech, so a familiar noun among adjectives is being used as an adjective.
   - id: sentence-equivalence-second-meanings-002
     format: multiSelect
     requiredChoiceCount: 2
@@ -527,7 +527,7 @@ questions:
 
       As verbs, **brook** and **stomach** both mean put up with.
 
-      Both verbs almost always follow a negative: she will *brook* no delay; he cannot *stomach* flattery.
+      Both verbs usually appear with a negative: she will *brook* no delay; he cannot *stomach* flattery.
   - id: sentence-equivalence-second-meanings-018
     format: multiSelect
     requiredChoiceCount: 2
@@ -614,7 +614,7 @@ questions:
         explanation: A superfluity is more than is needed. It pairs with “excess” and overlooks the word “no.”
       - id: f
         text: consequence
-        explanation: The immovable sledges were a consequence of preparation, so “indeed” could not introduce them as support for this denial.
+        explanation: This would deny that the preparations did any harm, but the overloaded sledges suggest that they did.
     rationale: |
       “Indeed” introduces evidence for the first clause, and the evidence is that the party was, if anything, overprepared. So the first clause denies that there was too little preparation.
 
@@ -626,32 +626,32 @@ questions:
     requiredChoiceCount: 2
     difficulty: 4
     stem: |
-      As a composer, Lindqvist admitted only the severest twelve-tone methods; as a listener she was far more _____, and her record shelves had room for tango, plainchant, and advertising jingles.
+      The conditions that had made the canal profitable, chiefly bad roads and the absence of a railway, had ceased to _____ long before its shareholders gave up expecting a dividend.
     choices:
       - id: a
-        text: devout
-        explanation: This goes with the religious sense of “catholic” and might explain the plainchant, but not the jingles.
+        text: triumph
+        explanation: This matches the everyday sense of “prevail,” but bad roads were not competing to win anything.
       - id: b
-        text: exclusive
-        explanation: She was exclusive as a composer, and her listening is being contrasted with that.
+        text: recede
+        explanation: If the favorable conditions had stopped receding, the shareholders would have had some reason for hope.
       - id: c
-        text: catholic
+        text: obtain
         correct: true
       - id: d
-        text: pious
-        explanation: This pairs with “devout,” but only one of the three kinds of music is religious.
+        text: abate
+        explanation: To abate is to lessen. It pairs with “recede” and overlooks the reversal in “ceased to.”
       - id: e
-        text: omnivorous
+        text: prevail
         correct: true
       - id: f
-        text: puritanical
-        explanation: Puritanical means strict and disapproving of pleasure, like her composing and unlike her shelves.
+        text: rankle
+        explanation: To rankle is to cause resentment, but dividends depended on whether the roads were bad, not on whether anyone minded.
     rationale: |
-      She composed by one narrow method but listened to everything. The blank means broad in taste.
+      The shareholders went on hoping after their reason for hope was gone. Roads had improved and a railway had come, so the old conditions had ceased to exist.
 
-      With a small *c*, **catholic** means all-embracing, and an **omnivorous** reader or listener takes in every kind of thing.
+      Said of conditions or customs, **obtain** and **prevail** both mean be in effect.
 
-      Both words can be figurative at once, so a pair may share nothing in their literal meanings.
+      When *obtain* has no object, it means “hold true” and not “get.”
   - id: sentence-equivalence-second-meanings-022
     format: multiSelect
     requiredChoiceCount: 2
@@ -775,4 +775,4 @@ questions:
 
       To **rehearse** arguments, like to **recite** them, is to go through them one by one.
 
-      In scholarly prose, *rehearse* nearly always means “repeat what is already known.”
+      In scholarly prose, *rehearse* often means “repeat what is already known.”

@@ -389,7 +389,7 @@ questions:
     format: multiBlank
     difficulty: 2
     stem: |
-      A (i) _____ child, Teodora was solving her older brother’s calculus problems at nine, and she proved just as (ii) _____ as an adult as she had been quick as a girl, publishing more than four hundred papers.
+      A (i) _____ child, Teodora was solving her older brother’s calculus problems at nine, and she went on to become a remarkably (ii) _____ mathematician, publishing more than four hundred papers.
     choices:
       - id: a
         blankIndex: 0

@@ -164,8 +164,8 @@ questions:
       One expects an authorized life to be sympathetic, but this one, in which the founder never loses his temper, misjudges a market, or is seen by a child without being loved, belongs on the shelf reserved for _____.
     choices:
       - id: a
-        text: jeremiad
-        explanation: A jeremiad is a long lament or warning, and this book finds nothing to complain of.
+        text: polemic
+        explanation: Polemic is writing that attacks a person or a view, and this book finds nothing to attack.
       - id: b
         text: juvenilia
         explanation: Juvenilia are an author’s youthful works. The mention of a child says nothing about the writer’s age.
@@ -486,7 +486,7 @@ questions:
     format: multiBlank
     difficulty: 4
     stem: |
-      The reference letter contains not one (i) _____ word, and it is hard to imagine a more damaging document. When all that a supervisor can find to say of a physicist after six years is that he is punctual and keeps a tidy desk, praise so (ii) _____ does the work of an indictment.
+      The reference letter contains not one (i) _____ word; it has no need of any. When all that a supervisor can find to say of a physicist after six years is that he is punctual and keeps a tidy desk, praise so (ii) _____ does the work of an indictment.
     choices:
       - id: a
         blankIndex: 0
@@ -515,9 +515,9 @@ questions:
     rationale: |
       The second sentence shows that the letter consists of praise, but for trifles. Such praise is **tepid**, or lukewarm, and it harms by what it omits.
 
-      The first sentence is therefore a paradox: the letter is damaging although it has no **pejorative**, or disparaging, word in it.
+      Since the praise already does the damage, the letter has no need of a **pejorative**, or disparaging, word.
 
-      Writers sometimes use “and” where they mean “and yet,” so confirm a connective against the rest of the text.
+      When one thing “does the work of” another, the other is the thing that is absent.
 
   - id: text-completion-tone-and-attitude-018
     format: multiBlank
