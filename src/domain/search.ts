@@ -62,10 +62,14 @@ function findMatches<Item>(
   entries: SearchEntry<Item>[],
   terms: string[],
 ): Item[] {
+  const phrase = terms.join(' ');
+  const phraseMatches: Item[] = [];
   const primaryMatches: Item[] = [];
   const secondaryMatches: Item[] = [];
   for (const { item, primaryText, secondaryText } of entries) {
-    if (terms.every(term => primaryText.includes(term))) {
+    if (primaryText.includes(phrase)) {
+      phraseMatches.push(item);
+    } else if (terms.every(term => primaryText.includes(term))) {
       primaryMatches.push(item);
     } else if (
       terms.every(
@@ -75,7 +79,7 @@ function findMatches<Item>(
       secondaryMatches.push(item);
     }
   }
-  return primaryMatches.concat(secondaryMatches);
+  return phraseMatches.concat(primaryMatches, secondaryMatches);
 }
 
 /** Finds the questions and tips that contain every word of `query`. */

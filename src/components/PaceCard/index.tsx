@@ -6,9 +6,8 @@ import { formatDuration } from '../../utils/formatting';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { CardHeader } from '../CardHeader';
-import { Columns } from '../Columns';
 
-function SectionPaceColumn({
+function SectionPaceRow({
   section,
   averageDurationMs,
   examDurationMs,
@@ -19,16 +18,16 @@ function SectionPaceColumn({
   const examPace = formatDuration(examDurationMs);
 
   return (
-    <View accessible style={styles.column}>
-      <AppText variant="overline" color="textMuted">
-        {t(`sections.${section}`)}
-      </AppText>
+    <View accessible style={styles.row}>
+      <View style={styles.text}>
+        <AppText variant="label">{t(`sections.${section}`)}</AppText>
+        <AppText variant="caption" color={isSlower ? 'danger' : 'success'}>
+          {isSlower
+            ? t('pace.slower', { excess: formatDuration(excessMs), examPace })
+            : t('pace.onPace', { examPace })}
+        </AppText>
+      </View>
       <AppText variant="subtitle">{formatDuration(averageDurationMs)}</AppText>
-      <AppText variant="caption" color={isSlower ? 'danger' : 'success'}>
-        {isSlower
-          ? t('pace.slower', { excess: formatDuration(excessMs), examPace })
-          : t('pace.onPace', { examPace })}
-      </AppText>
     </View>
   );
 }
@@ -45,13 +44,14 @@ export function PaceCard({
   return (
     <Card>
       <CardHeader title={t('pace.title')} caption={t('pace.caption')} />
-      <Columns minColumnWidth={115}>
-        {paces.map(pace => (
-          <SectionPaceColumn key={pace.section} {...pace} />
-        ))}
-      </Columns>
+      {paces.map(pace => (
+        <SectionPaceRow key={pace.section} {...pace} />
+      ))}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ column: { gap: 2 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  text: { flex: 1 },
+});

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import type { Question } from '../../domain/contentTypes';
 import { getQuestionPreview } from '../../domain/richText/plainText';
-import { AppText } from '../AppText';
+import { TextSpans } from '../RichText/TextSpans';
 
 export const QuestionPreview = memo(function QuestionPreviewText({
   question,
@@ -9,8 +9,10 @@ export const QuestionPreview = memo(function QuestionPreviewText({
   question: Question;
 }) {
   return (
-    <AppText variant="readingSmall" numberOfLines={2}>
-      {getQuestionPreview(question)}
-    </AppText>
+    <TextSpans
+      spans={getQuestionPreview(question)}
+      variant="readingSmall"
+      numberOfLines={2}
+    />
   );
 });

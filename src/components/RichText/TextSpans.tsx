@@ -13,11 +13,36 @@ export interface TextAppearance {
   isStruckOut?: boolean;
 }
 
-interface TextSpansProps extends TextAppearance, Pick<TextProps, 'aria-label'> {
+interface TextSpansProps
+  extends
+    TextAppearance,
+    Pick<TextProps, 'aria-label' | 'numberOfLines' | 'allowFontScaling'> {
   spans: Span[];
 }
 
-/** Spans without math, as one native text view. */
+function renderSpan(span: Span, index: number): ReactElement | string {
+  const text = getWrittenText([span]);
+  if (span.kind === 'blank') {
+    return (
+      <Text key={index} style={styles.blank}>
+        {text}
+      </Text>
+    );
+  }
+  if (span.kind === 'text' && (span.isBold || span.isItalic)) {
+    return (
+      <Text
+        key={index}
+        style={{ fontFamily: getSerifFont(span.isBold, span.isItalic) }}
+      >
+        {text}
+      </Text>
+    );
+  }
+  return text;
+}
+
+/** Spans as one native text view. Math is written as plain text, not typeset. */
 export function TextSpans({
   spans,
   isStruckOut,
@@ -25,22 +50,13 @@ export function TextSpans({
 }: TextSpansProps): ReactElement {
   return (
     <AppText style={isStruckOut && styles.struckOut} {...textProps}>
-      {spans.map((span, index) =>
-        span.kind === 'text' && (span.isBold || span.isItalic) ? (
-          <Text
-            key={index}
-            style={{ fontFamily: getSerifFont(span.isBold, span.isItalic) }}
-          >
-            {span.text}
-          </Text>
-        ) : (
-          getWrittenText([span])
-        ),
-      )}
+      {spans.map(renderSpan)}
     </AppText>
   );
 }
 
 const styles = StyleSheet.create({
+  // Overlapping underscores draw one unbroken line.
+  blank: { letterSpacing: -1.8 },
   struckOut: { textDecorationLine: 'line-through' },
 });

@@ -1,14 +1,20 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Circle } from 'react-native-progress';
-import { useAnimatedProgress } from '../../hooks/useAnimatedProgress';
-import { useFontScale } from '../../hooks/useFontScale';
-import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
+import Animated, {
+  useAnimatedProps,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import Svg, { Circle } from 'react-native-svg';
+import { ANIMATION_DURATION_MS } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { AppText } from '../AppText';
 
-const MIN_DETAILS_WIDTH = 110;
+const RING_PROPS = { cx: 50, cy: 50, r: 45, strokeWidth: 10, fill: 'none' };
+const CIRCUMFERENCE = 2 * Math.PI * RING_PROPS.r;
+
+const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 interface ScoreRingProps {
   percent: number;
@@ -18,8 +24,17 @@ interface ScoreRingProps {
 export function ScoreRing({ percent, size }: ScoreRingProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const animatedProgress = useAnimatedProgress(percent / 100);
   const fontSize = size * (percent === 100 ? 0.23 : 0.26);
+  const progress = useSharedValue(0);
+  const animatedProps = useAnimatedProps(() => ({
+    strokeDashoffset: CIRCUMFERENCE * (1 - progress.get()),
+  }));
+
+  useEffect(() => {
+    progress.set(
+      withTiming(percent / 100, { duration: ANIMATION_DURATION_MS }),
+    );
+  }, [progress, percent]);
 
   return (
     <View
@@ -27,16 +42,19 @@ export function ScoreRing({ percent, size }: ScoreRingProps): ReactElement {
       role="img"
       aria-label={t('common.percentCorrect', { percent })}
     >
-      <Circle
-        {...animatedProgress}
-        size={size}
-        thickness={size / 10}
-        strokeCap={percent > 0 ? 'round' : 'butt'}
-        borderWidth={0}
-        fill="transparent"
-        color={colors.accent}
-        unfilledColor={colors.summaryTrack}
-      />
+      <Svg width={size} height={size} viewBox="0 0 100 100">
+        <Circle {...RING_PROPS} stroke={colors.summaryTrack} />
+        {percent > 0 && (
+          <AnimatedCircle
+            {...RING_PROPS}
+            animatedProps={animatedProps}
+            stroke={colors.accent}
+            strokeDasharray={CIRCUMFERENCE}
+            strokeLinecap="round"
+            transform="rotate(-90 50 50)"
+          />
+        )}
+      </Svg>
       <View style={[StyleSheet.absoluteFill, styles.label]}>
         <AppText
           variant="title"
@@ -58,31 +76,6 @@ export function ScoreRing({ percent, size }: ScoreRingProps): ReactElement {
   );
 }
 
-/** A score ring with its details beside it, or below it at large text sizes. */
-export function ScoreOverview({
-  percent,
-  children,
-}: {
-  percent: number;
-  children: ReactNode;
-}): ReactElement {
-  const flexBasis = MIN_DETAILS_WIDTH * useFontScale();
-  return (
-    <View style={styles.overview}>
-      <ScoreRing percent={percent} size={useIsNarrowLayout() ? 92 : 112} />
-      <View style={[styles.details, { flexBasis }]}>{children}</View>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   label: { alignItems: 'center', justifyContent: 'center' },
-  overview: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 18,
-  },
-  details: { flexGrow: 1, flexShrink: 1, gap: 9 },
 });

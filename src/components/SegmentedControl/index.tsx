@@ -36,5 +36,5 @@ export function SegmentedControl<Value>({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  segment: { flexGrow: 1, paddingHorizontal: 8 },
+  segment: { flexGrow: 1, paddingHorizontal: 10 },
 });

@@ -12,7 +12,14 @@ import {
   writtenNotation,
 } from './texNotations';
 
-export const BLANK_TEXT = '_______';
+export const BLANK_TEXT = '_________';
+
+const SPACE_SPAN: Span = {
+  kind: 'text',
+  text: ' ',
+  isBold: false,
+  isItalic: false,
+};
 
 function joinSpans(
   spans: Span[],
@@ -41,12 +48,12 @@ export function getWrittenText(spans: Span[]): string {
   return joinSpans(spans, writtenNotation, BLANK_TEXT);
 }
 
-function listBlockLines(block: Block): string[] {
+function listBlockLines(block: Block): Span[][] {
   switch (block.kind) {
     case 'paragraph':
-      return [getWrittenText(block.spans)];
+      return [block.spans];
     case 'displayMath':
-      return [convertTexToText(block.tex, writtenNotation)];
+      return [[{ kind: 'math', tex: block.tex }]];
     case 'list':
       return block.items.flatMap(item => item.blocks.flatMap(listBlockLines));
     case 'table':
@@ -54,15 +61,15 @@ function listBlockLines(block: Block): string[] {
   }
 }
 
-/** The question as one line of text for a list row, with no markup or TeX. */
-export function getQuestionPreview({ stem, comparison }: Question): string {
+/** The stem and any quantities as one run of spans, for a list row. */
+export function getQuestionPreview({ stem, comparison }: Question): Span[] {
   const lines = parseRichText(stem).flatMap(listBlockLines);
   if (comparison) {
     lines.push(
-      getWrittenText(
-        parseInlineText(`${comparison.quantityA} vs. ${comparison.quantityB}`),
-      ),
+      parseInlineText(`${comparison.quantityA} vs. ${comparison.quantityB}`),
     );
   }
-  return lines.join(' ');
+  return lines.flatMap((spans, index) =>
+    index === 0 ? spans : [SPACE_SPAN, ...spans],
+  );
 }

@@ -5,9 +5,11 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { TextSpans } from '../../components/RichText/TextSpans';
 import { ScoreRing } from '../../components/ScoreRing';
 import { SelectionMark } from '../../components/SelectionMark';
 import { SummaryCard } from '../../components/SummaryCard';
+import { parseInlineText } from '../../domain/richText/parseRichText';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 
@@ -29,9 +31,11 @@ export function WelcomeArtwork({ scale }: { scale: number }): ReactElement {
       style={[ARTWORK_SIZE, { marginVertical, transform: [{ scale }] }]}
     >
       <Card style={styles.question}>
-        <ArtworkText variant="readingSmall">
-          {t('welcome.artwork.stem')}
-        </ArtworkText>
+        <TextSpans
+          spans={parseInlineText(t('welcome.artwork.stem'))}
+          variant="readingSmall"
+          allowFontScaling={false}
+        />
         <View style={styles.choice}>
           <SelectionMark shape="circle" state="correct" />
           <ArtworkText variant="reading" style={styles.choiceText}>

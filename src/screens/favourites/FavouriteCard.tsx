@@ -107,9 +107,9 @@ const useStyles = createThemedStyles(colors => ({
   // Extends under the card, so that the card's rounded corners show no gap.
   actionBackground: {
     position: 'absolute',
-    top: 0,
-    bottom: 0,
-    right: 0,
+    top: 1,
+    bottom: 1,
+    right: 1,
     width: ACTION_WIDTH + 2 * radii.card,
     borderRadius: radii.card,
     backgroundColor: colors.danger,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { NewTestButton } from '../../components/NewTestButton';
-import { ScoreOverview } from '../../components/ScoreRing';
+import { ScoreOverview } from '../../components/ScoreOverview';
 import { SummaryCard } from '../../components/SummaryCard';
 import { computePercentCorrect } from '../../domain/accuracy';
 import { MIN_RANKED_ANSWER_COUNT } from '../../domain/limits';

@@ -8,7 +8,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { PaceCard } from '../../components/PaceCard';
-import { ScoreOverview } from '../../components/ScoreRing';
+import { ScoreOverview } from '../../components/ScoreOverview';
 import { SummaryCard } from '../../components/SummaryCard';
 import { computePercentCorrect } from '../../domain/accuracy';
 import { compareWithAverage } from '../../domain/compareWithAverage';

@@ -8,7 +8,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CardHeader } from '../../components/CardHeader';
 import { RowGroup } from '../../components/RowGroup';
-import { ScoreOverview } from '../../components/ScoreRing';
+import { ScoreOverview } from '../../components/ScoreOverview';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SummaryCard } from '../../components/SummaryCard';

@@ -40,6 +40,7 @@ export function buildArticleStyles({
     th, td { padding: 9px 14px 9px 0; border-bottom: 1px solid ${colors.border}; text-align: left; vertical-align: baseline; }
     th { width: 100vw; font: 0.72rem/1.4 '${fonts.semiBold}', sans-serif; color: ${colors.textMuted}; }
     .caption { display: inline-block; padding: 6px 10px; border-radius: ${radii.badge}px; background: ${colors.accentSoft}; font: 0.68rem/1.35 '${fonts.semiBold}', sans-serif; }
+    .blank { letter-spacing: -0.1em; }
     .math { display: inline-block; max-width: 100%; }
     .math > svg { display: block; width: 100%; height: 100%; overflow: visible; }
     .display-math { margin: 1em 0; padding: 2px 0; overflow-x: auto; text-align: center; }

@@ -30,7 +30,10 @@ const markdown = new Marked(markdownSyntax, {
       renderer: token =>
         `<div class="display-math">${renderMath(token.text, 'display')}</div>`,
     },
-    { name: 'blank', renderer: () => BLANK_TEXT },
+    {
+      name: 'blank',
+      renderer: () => `<span class="blank">${BLANK_TEXT}</span>`,
+    },
   ],
 });
 
