@@ -64,8 +64,8 @@ questions:
       What is the average (arithmetic mean) one-way distance, in miles, for all the employees who travel by bus or by train?
     choices:
       - id: a
-        text: 4.32
-        explanation: This divides the riders’ total distance by all 1,500 employees.
+        text: 8.3
+        explanation: This is about the average for everyone who does not travel by car, including those who cycle or walk.
       - id: b
         text: 10.8
         correct: true
@@ -73,11 +73,11 @@ questions:
         text: 12.0
         explanation: This averages 6 and 18 as though the two groups were the same size.
       - id: d
+        text: 12.7
+        explanation: This weights the two distances by the trip times, 36 and 45 minutes, instead of by the numbers of riders.
+      - id: e
         text: 13.2
         explanation: This gives the greater weight to train riders, but bus riders are the larger group.
-      - id: e
-        text: 39.6
-        explanation: This is the riders’ average time in minutes, from the wrong column.
     rationale: |
       Bus and train riders are in the ratio 24 to 16, or 3 to 2. Of every 5 riders, 3 average 6 miles and 2 average 18, for a total of \(18 + 36 = 54\) miles. The mean is \(54 \div 5 = 10.8\).
 

@@ -128,7 +128,7 @@ questions:
         explanation: This subtracts all 85 people hired in 2020 and 2021 from the departures, but only 80 people left in the years when they could go.
       - id: e
         text: 180
-        explanation: This lets people hired in 2020 leave in 2021, which the condition forbids.
+        explanation: This lets people leave in the calendar year after they were hired, which the condition forbids.
     rationale: |
       Departures equal hires minus the net change: 20 in 2020, 45 in 2021, 30 in 2022 and 50 in 2023.
 

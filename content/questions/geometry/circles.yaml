@@ -570,7 +570,7 @@ questions:
     stem: |
       All four vertices of quadrilateral \(WXYZ\) lie on the circle. The figure is not necessarily drawn to scale.
     figure:
-      altText: Quadrilateral WXYZ is inscribed in a circle. The angle at W is 80 degrees, and the angle at the neighboring vertex X is n degrees.
+      altText: Quadrilateral WXYZ is inscribed in a circle. The angle at W is 80 degrees, and the angle at X is n degrees.
       svg: |
         <svg viewBox="0 0 300 210" fill="none" stroke="currentColor" stroke-width="2" stroke-linejoin="round">
           <circle cx="151.6" cy="105" r="94.1"/>

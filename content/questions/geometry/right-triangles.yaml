@@ -94,17 +94,17 @@ questions:
         </svg>
     choices:
       - id: a
-        text: \(6\sqrt{2}\)
-        explanation: This is the length of side \(YZ\).
+        text: \(6 + 4\sqrt{3}\)
+        explanation: This divides the hypotenuse, 12, by \(\sqrt{3}\). The leg next to the 30° angle is half the hypotenuse times \(\sqrt{3}\).
       - id: b
-        text: \(6 + 2\sqrt{3}\)
-        explanation: This divides the height by \(\sqrt{3}\). The leg next to the 30° angle is the height multiplied by \(\sqrt{3}\).
+        text: \(8\sqrt{3}\)
+        explanation: This treats \(XYZ\) itself as a 30°-60°-90° triangle, but the angle at \(Y\) is 105°.
       - id: c
-        text: \(6\sqrt{3}\)
-        explanation: This is only the part of \(XZ\) that lies to the left of the height.
-      - id: d
         text: \(6 + 6\sqrt{2}\)
         explanation: This uses \(\sqrt{2}\) in the 30°-60°-90° triangle, whose longer leg is \(\sqrt{3}\) times its shorter one.
+      - id: d
+        text: \(3\sqrt{2} + 6\sqrt{3}\)
+        explanation: This treats the height of 6 as the hypotenuse of the 45°-45°-90° triangle. It is a leg.
       - id: e
         text: \(6 + 6\sqrt{3}\)
         correct: true
@@ -195,17 +195,17 @@ questions:
         </svg>
     choices:
       - id: a
-        text: 5
-        explanation: This is \(DE\), one leg of the triangle whose hypotenuse is the crease.
+        text: \(\sqrt{241}\)
+        explanation: This uses 4 for \(DE\), but 4 is \(EC\), the other part of that side.
       - id: b
-        text: 12
-        explanation: This is \(BF\), found in the first step.
-      - id: c
-        text: \(9\sqrt{2}\)
-        explanation: This is the crease made by folding the short side onto the long side, a different fold.
-      - id: d
         text: \(5\sqrt{10}\)
         correct: true
+      - id: c
+        text: \(3\sqrt{29}\)
+        explanation: This uses 6 for \(DE\), as though \(EC\) equaled \(FC = 3\). Then \(FE\) would be too short to match \(DE\).
+      - id: d
+        text: \(10\sqrt{3}\)
+        explanation: This assumes that \(AE\) and \(AF\) cut the corner at \(A\) into three 30° angles. The fold makes only two of the angles equal.
       - id: e
         text: \(3\sqrt{34}\)
         explanation: This is the diagonal \(AC\). The crease ends above \(C\), at \(E\).
