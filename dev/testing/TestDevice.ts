@@ -1,5 +1,6 @@
 import type { ApiFactory } from '../../src/services/api/Api';
 import { ApiUnreachableError } from '../../src/services/api/apiErrors';
+import type { ServiceDependencies } from '../../src/services/serviceDependencies';
 import { createAppStores, type AppStores } from '../../src/store/appStores';
 import type { UserStores } from '../../src/store/userStores';
 import {
@@ -106,6 +107,13 @@ export class TestDevice {
 
   /** Ends the running process and starts a new one, without waiting for its sync. */
   startProcess(): Promise<void> {
+    this.stores = createAppStores(this.createProcessDependencies());
+    runningDevices.add(this);
+    return this.stores.start();
+  }
+
+  /** Ends the running process, and returns the intercepted dependencies of the next one. */
+  createProcessDependencies(): ServiceDependencies {
     this.terminate();
     const { createApi, keyValueStorage, tokenStorage } = this.dependencies;
     const interceptApi = this.bindToProcess(this.handleRequest);
@@ -117,15 +125,13 @@ export class TestDevice {
       ),
     );
     const callStorage = this.bindToProcess(this.handleStorageCall);
-    this.stores = createAppStores({
+    return {
       ...this.dependencies,
       createApi: getAccessToken =>
         interceptCalls(createApi(getAccessToken), interceptApi),
       keyValueStorage: interceptCalls(keyValueStorage, interceptStorage),
       tokenStorage: interceptCalls(tokenStorage, interceptStorage),
-    });
-    runningDevices.add(this);
-    return this.stores.start();
+    };
   }
 
   /** Starts or restarts the app, and waits for its sync. */

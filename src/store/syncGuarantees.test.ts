@@ -16,6 +16,13 @@ function checkScenarios(checkOutcome) {
   );
 }
 
+function isShownAsUnanswered({ sessionId, questionId }, sessions) {
+  const session = sessions.find(({ id }) => id === sessionId);
+  return session?.items.some(
+    item => item.questionId === questionId && item.answer === null,
+  );
+}
+
 it('neither loses a submitted answer nor counts it twice', () =>
   checkScenarios(({ model, snapshots, finalServerSessions }) => {
     const serverKeys = listAnswerKeys(finalServerSessions);
@@ -29,8 +36,13 @@ it('neither loses a submitted answer nor counts it twice', () =>
       ({ answeredCount, sessions }) =>
         answeredCount !== new Set(listAnswerKeys(sessions)).size,
     );
+    const overwrittenAnswers = snapshots.flatMap(
+      ({ queuedAnswers, sessions }) =>
+        queuedAnswers.filter(answer => isShownAsUnanswered(answer, sessions)),
+    );
 
     expect(lostKeys).toEqual([]);
+    expect(overwrittenAnswers).toEqual([]);
     expect(unsubmittedKeys).toEqual([]);
     expect(miscountedSnapshots).toEqual([]);
   }));

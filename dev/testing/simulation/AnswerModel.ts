@@ -1,5 +1,5 @@
 import type { TestSession } from '../../../src/domain/progressTypes';
-import type { OutboxWrite } from '../../../src/services/storage/Outbox';
+import type { Schemas } from '../../../src/services/api/Api';
 import { buildSubmission } from '../deviceActions';
 import type { TestDevice } from '../TestDevice';
 
@@ -54,13 +54,9 @@ export class AnswerModel {
   }
 
   /** No app can keep the answers that were still queued when it was uninstalled. */
-  recordUninstall(unsentWrites: OutboxWrite[]): void {
-    for (const write of unsentWrites) {
-      if (write.type === 'answer') {
-        this.uninstalledKeys.add(
-          toAnswerKey(write.answer.sessionId, write.answer.questionId),
-        );
-      }
+  recordUninstall(queuedAnswers: Schemas['AnswerRequest'][]): void {
+    for (const { sessionId, questionId } of queuedAnswers) {
+      this.uninstalledKeys.add(toAnswerKey(sessionId, questionId));
     }
   }
 

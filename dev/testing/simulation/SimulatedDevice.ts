@@ -2,7 +2,7 @@ import {
   ApiError,
   ApiUnreachableError,
 } from '../../../src/services/api/apiErrors';
-import type { OutboxWrite } from '../../../src/services/storage/Outbox';
+import type { Schemas } from '../../../src/services/api/Api';
 import { isStorageWrite } from '../interceptors';
 import { TestDevice, type TestServer } from '../TestDevice';
 import type { RequestFault } from './scenario';
@@ -77,17 +77,19 @@ export class SimulatedDevice extends TestDevice {
     this.setOffline(false);
   }
 
-  /** Erases the app's storage, and returns the unsent writes that were in it. */
-  uninstall(keepsKeychain: boolean): OutboxWrite[] {
-    const { keyValueStorage, tokenStorage } = this.dependencies;
-    const unsentWrites = [...keyValueStorage.values]
+  /** Returns the answers in the stored outboxes of all accounts. */
+  listQueuedAnswers(): Schemas['AnswerRequest'][] {
+    return [...this.dependencies.keyValueStorage.values]
       .filter(([key]) => key.includes('/outbox/'))
-      .map(([, json]) => JSON.parse(json));
+      .flatMap(([, json]) => JSON.parse(json).answer ?? []);
+  }
+
+  uninstall(keepsKeychain: boolean): void {
+    const { keyValueStorage, tokenStorage } = this.dependencies;
     this.terminate();
     keyValueStorage.values.clear();
     if (!keepsKeychain) {
       tokenStorage.values.clear();
     }
-    return unsentWrites;
   }
 }

@@ -111,7 +111,8 @@ export class Simulation {
       case 'restart':
         return device.startProcess();
       case 'reinstall':
-        this.model.recordUninstall(device.uninstall(action.keepsKeychain));
+        this.model.recordUninstall(device.listQueuedAnswers());
+        device.uninstall(action.keepsKeychain);
         return device.startProcess();
       default:
         return this.isSignedIn(device)

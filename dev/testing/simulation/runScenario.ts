@@ -3,8 +3,8 @@ import { MAX_RETRY_DELAY_MS } from '../../../src/services/sync/backoff';
 import { advanceTime } from '../asyncHelpers';
 import { fetchExpectedStats, getDeviceStats } from '../comparableStats';
 import { seedGlobalRandomness } from '../seededRandom';
-import type { TestDevice } from '../TestDevice';
 import type { Action, Scenario } from './scenario';
+import type { SimulatedDevice } from './SimulatedDevice';
 import { ACCOUNTS, Simulation } from './Simulation';
 
 function getAccount(email: string) {
@@ -12,12 +12,13 @@ function getAccount(email: string) {
 }
 
 /** Copies what a signed-in device shows. */
-function takeSnapshot(device: TestDevice) {
+function takeSnapshot(device: SimulatedDevice) {
   return {
     account: getAccount(device.auth.account!.email),
     sessions: [...device.progress.sessions.values()],
     answeredCount: device.answeredCount,
     stats: getDeviceStats(device),
+    queuedAnswers: device.listQueuedAnswers(),
     pendingWriteCount: device.sync.pendingWriteCount,
   };
 }
