@@ -6,9 +6,10 @@ from datetime import datetime
 from typing import Annotated
 
 import anyio
+import psycopg
 from fastapi import Depends, Request
 from fastapi.concurrency import run_in_threadpool
-from sqlalchemy import DateTime, Engine, MetaData, Text, create_engine, make_url
+from sqlalchemy import DateTime, Engine, MetaData, Text, create_engine, event, make_url
 from sqlalchemy.orm import DeclarativeBase, Session, registry
 
 from quartile.config import DatabaseSettings, load_settings
@@ -36,7 +37,7 @@ class Base(DeclarativeBase):
 
 def create_database_engine(database_url: str, pool_size: int = 5) -> Engine:
     """Create a psycopg engine for an ordinary `postgresql://` address."""
-    return create_engine(
+    engine = create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_size=pool_size,
         # Replaces the connections that a database restart has closed.
@@ -48,6 +49,14 @@ def create_database_engine(database_url: str, pool_size: int = 5) -> Engine:
             "tcp_user_timeout": TCP_USER_TIMEOUT_MS,
         },
     )
+    event.listen(engine, "connect", set_idle_transaction_timeout)
+    return engine
+
+
+def set_idle_transaction_timeout(connection: psycopg.Connection, _: object) -> None:
+    """Make PostgreSQL release the row locks of a host that vanishes during a transaction."""
+    connection.execute("SET idle_in_transaction_session_timeout = '60s'")
+    connection.commit()
 
 
 @contextmanager

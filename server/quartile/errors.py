@@ -90,6 +90,11 @@ def build_error_response(
     return response
 
 
+def describe_database_outage(error: Exception) -> str:
+    """Describe `error` by its first line, which leaves out the statement and its details."""
+    return "Database unavailable: " + str(error).partition("\n")[0]
+
+
 def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
@@ -112,7 +117,7 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)
     async def handle_database_outage(_: Request, error: Exception) -> JSONResponse:
-        logger.warning("Database unavailable: %s", str(error).partition("\n")[0])
+        logger.warning(describe_database_outage(error))
         return build_error_response(
             ErrorCode.SERVICE_UNAVAILABLE, "The database is unavailable. Retry later."
         )

@@ -13,6 +13,8 @@ from quartile.progress.grading import AnswerKey, GradedAnswer, grade_answer
 from quartile.progress.models import SessionTombstoneRow
 from quartile.progress.schemas import AnswerOutcome, AnswerRequest, AnswerResult
 
+# The two item statements repeat the join's session ids as a filter. Without it, the planner may
+# scan all of the user's items, and the cost would grow with the history.
 SELECT_ITEMS = text("""
     SELECT item.session_id, item.question_id, item.correct IS NOT NULL AS is_answered,
            item.choice_order, question.format, question.correct_choice_ids
@@ -20,7 +22,7 @@ SELECT_ITEMS = text("""
          AS answer(session_id, question_id)
     JOIN test_items AS item USING (session_id, question_id)
     JOIN questions AS question ON question.id = item.question_id
-    WHERE item.user_id = :user_id
+    WHERE item.user_id = :user_id AND item.session_id = ANY(:session_ids)
 """)
 
 UPDATE_ITEMS = text("""
@@ -29,7 +31,7 @@ UPDATE_ITEMS = text("""
         answered_at = answer.answered_at, local_date = answer.local_date,
         duration_ms = answer.duration_ms, answer_revision = :revision
     FROM json_populate_recordset(NULL::test_items, :answers) AS answer
-    WHERE item.user_id = :user_id
+    WHERE item.user_id = :user_id AND item.session_id = ANY(:session_ids)
       AND item.session_id = answer.session_id AND item.question_id = answer.question_id
 """)
 
@@ -126,6 +128,6 @@ def store_answers(
 ) -> None:
     rows = [item_id._asdict() | vars(answer) for item_id, answer in graded_answers.items()]
     session_ids = list({item_id.session_id for item_id in graded_answers})
-    parameters = {"user_id": user_id, "revision": revision}
+    parameters = {"user_id": user_id, "revision": revision, "session_ids": session_ids}
     session.execute(UPDATE_ITEMS, {**parameters, "answers": to_json(rows).decode()})
-    session.execute(UPDATE_SESSION_REVISIONS, {**parameters, "session_ids": session_ids})
+    session.execute(UPDATE_SESSION_REVISIONS, parameters)
