@@ -7,11 +7,17 @@ import { formatNumber } from '../../utils/formatting';
 import { AppText } from '../AppText';
 
 const VALUE_LABEL_PERCENT = 24;
+const CHARACTER_WIDTH = 9;
 
 /** Horizontal bars, which leave room on a phone for every category's name and value. */
 export function BarPlot({ chart }: { chart: Chart }): ReactElement {
   const { chartColors } = useTheme();
-  const maxBarPercent = 100 - VALUE_LABEL_PERCENT * useFontScale();
+  const fontScale = useFontScale();
+  const maxBarPercent = 100 - VALUE_LABEL_PERCENT * fontScale;
+  const categoryWidth =
+    Math.max(...chart.categories.map(category => category.length)) *
+    CHARACTER_WIDTH *
+    fontScale;
   const maxValue =
     Math.max(...chart.series.flatMap(series => series.values)) || 1;
 
@@ -19,7 +25,10 @@ export function BarPlot({ chart }: { chart: Chart }): ReactElement {
     <View style={styles.plot}>
       {chart.categories.map((category, categoryIndex) => (
         <View key={category} style={styles.row}>
-          <AppText variant="caption" style={styles.category}>
+          <AppText
+            variant="caption"
+            style={[styles.category, { width: categoryWidth }]}
+          >
             {category}
           </AppText>
           <View style={styles.bars}>
@@ -50,7 +59,7 @@ export function BarPlot({ chart }: { chart: Chart }): ReactElement {
 const styles = StyleSheet.create({
   plot: { gap: 10 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  category: { width: '32%' },
+  category: { minWidth: 20, maxWidth: '40%' },
   bars: { flex: 1 },
   bar: { height: 13, borderTopRightRadius: 4, borderBottomRightRadius: 4 },
 });

@@ -17,8 +17,8 @@ export type CalculatorKey = EntryKey | Operator | CommandKey;
 export interface CalculatorState extends Expression {
   /** The characters of the operand while it is being typed. */
   entry: string | null;
-  /** True right after an operator, when another operator replaces it. */
-  isAwaitingOperand: boolean;
+  /** Set right after an operator, so that another operator can replace it. */
+  expressionBeforeOperator: Expression | null;
   memory: number;
 }
 
@@ -26,12 +26,12 @@ export const INITIAL_CALCULATOR_STATE: CalculatorState = {
   pendingTerms: [],
   operand: 0,
   entry: null,
-  isAwaitingOperand: false,
+  expressionBeforeOperator: null,
   memory: 0,
 };
 
 function setOperand(state: CalculatorState, operand: number): CalculatorState {
-  return { ...state, operand, entry: null, isAwaitingOperand: false };
+  return { ...state, operand, entry: null, expressionBeforeOperator: null };
 }
 
 function setEntry(state: CalculatorState, entry: string): CalculatorState {
@@ -48,7 +48,7 @@ function appendToEntry(state: CalculatorState, key: EntryKey): CalculatorState {
 }
 
 function negateOperand(state: CalculatorState): CalculatorState {
-  if (state.isAwaitingOperand) {
+  if (state.expressionBeforeOperator) {
     return setEntry(state, '-0');
   }
   if (state.entry === null) {
@@ -66,17 +66,18 @@ function enterOperator(
   state: CalculatorState,
   operator: Operator,
 ): CalculatorState {
-  const earlierTerms = state.isAwaitingOperand
-    ? state.pendingTerms.slice(0, -1)
-    : state.pendingTerms;
+  const expression = state.expressionBeforeOperator ?? {
+    pendingTerms: state.pendingTerms,
+    operand: state.operand,
+  };
   const { pendingTerms, operand } = applyPendingOperators(
-    { pendingTerms: earlierTerms, operand: state.operand },
+    expression,
     PRECEDENCE[operator],
   );
   return {
     ...setOperand(state, operand),
     pendingTerms: [...pendingTerms, { leftOperand: operand, operator }],
-    isAwaitingOperand: true,
+    expressionBeforeOperator: expression,
   };
 }
 

@@ -12,7 +12,9 @@ export function convertTexToText(tex: string, notation: TexNotation): string {
   function readUntil(closingToken?: string): string {
     let text = '';
     while (tokens.length > 0 && tokens[0] !== closingToken) {
-      text += readElement();
+      // A mixed number needs a space, or 2½ would be written as 21/2.
+      const isMixedNumber = /\d$/.test(text) && tokens[0]?.endsWith('frac');
+      text += isMixedNumber ? ` ${readElement()}` : readElement();
     }
     tokens.shift();
     return text;
@@ -33,6 +35,12 @@ export function convertTexToText(tex: string, notation: TexNotation): string {
     return readUntil(']');
   }
 
+  function readFraction(): string {
+    const fraction = notation.formatFraction(readArgument(), readArgument());
+    const isCoefficient = /^([a-z(]|\\pi|\\sqrt)$/i.test(tokens[0] ?? '');
+    return isCoefficient ? `(${fraction})` : fraction;
+  }
+
   function readElement(): string {
     const token = tokens.shift() ?? '';
     switch (token) {
@@ -45,7 +53,7 @@ export function convertTexToText(tex: string, notation: TexNotation): string {
       case '\\frac':
       case '\\dfrac':
       case '\\tfrac':
-        return notation.formatFraction(readArgument(), readArgument());
+        return readFraction();
       case '\\binom':
         return `C(${readArgument()}, ${readArgument()})`;
       case '\\overline':

@@ -32,7 +32,8 @@ export const markdownSyntax: MarkedExtension = {
   extensions: [
     defineToken('displayMath', 'block', /\n\\\[/, /^\\\[([^]+?)\\\][ \t]*\n*/),
     defineToken('inlineMath', 'inline', /\\\(/, /^\\\(([^]+?)\\\)/),
-    defineToken('blank', 'inline', /_{3,}/, /^_{3,}/),
+    // A blank's `text` is its numeral, if it has one.
+    defineToken('blank', 'inline', /(\(i+\)\s)?_{3,}/, /^(\(i+\)\s)?_{3,}/),
   ],
   tokenizer: {
     autolink: skipSyntax,

@@ -22,6 +22,7 @@ export type Block =
   | { kind: 'list'; items: ListItem[] }
   | { kind: 'table'; rows: Span[][][] };
 
+const NO_BREAK_SPACE = '\u00a0';
 const PLAIN: Emphasis = { isBold: false, isItalic: false };
 const BOLD: Emphasis = { isBold: true, isItalic: false };
 
@@ -40,7 +41,16 @@ function convertToSpans(
       case 'inlineMath':
         return [{ kind: 'math', tex: token.text }];
       case 'blank':
-        return [{ kind: 'blank' }];
+        return token.text
+          ? [
+              {
+                kind: 'text',
+                text: `${token.text}${NO_BREAK_SPACE}`,
+                ...emphasis,
+              },
+              { kind: 'blank' },
+            ]
+          : [{ kind: 'blank' }];
       case 'escape':
         return [{ kind: 'text', text: token.text, ...emphasis }];
       default:

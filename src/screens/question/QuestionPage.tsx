@@ -99,13 +99,6 @@ export function QuestionPage({
         timer={<QuestionTimer answer={answer} getElapsedMs={getElapsedMs} />}
         scrollViewProps={scrollViewProps}
       >
-        <QuestionContent
-          question={question}
-          choiceOrder={choiceOrder}
-          pickedChoiceIds={pickedChoiceIds}
-          isGraded={answer !== null}
-          editing={answer ? undefined : editing}
-        />
         {!answer && isHintVisible && (
           <Callout
             icon={Strikethrough}
@@ -118,6 +111,13 @@ export function QuestionPage({
             }
           />
         )}
+        <QuestionContent
+          question={question}
+          choiceOrder={choiceOrder}
+          pickedChoiceIds={pickedChoiceIds}
+          isGraded={answer !== null}
+          editing={answer ? undefined : editing}
+        />
         {answer && (
           <SlideIn onLayout={handleExplanationLayout}>
             <ExplanationCard question={question} answer={answer} />

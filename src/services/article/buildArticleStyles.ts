@@ -36,9 +36,9 @@ export function buildArticleStyles({
     strong em, em strong { font-family: '${fonts.serifBoldItalic}', serif; }
     blockquote { margin: 1em 0; padding: 14px 16px; border-radius: ${radii.control}px; background: ${colors.accentSoft}; }
     blockquote > :last-child { margin-bottom: 0; }
-    table { display: block; overflow-x: auto; margin: 1em 0; border-collapse: collapse; font-size: 0.88rem; line-height: 1.4; }
+    table { width: 100%; margin: 1em 0; border-collapse: collapse; font-size: 0.88rem; line-height: 1.4; }
     th, td { padding: 9px 14px 9px 0; border-bottom: 1px solid ${colors.border}; text-align: left; vertical-align: baseline; }
-    th { width: 100vw; font: 0.72rem/1.4 '${fonts.semiBold}', sans-serif; color: ${colors.textMuted}; }
+    th { font: 0.72rem/1.4 '${fonts.semiBold}', sans-serif; color: ${colors.textMuted}; }
     .caption { display: inline-block; padding: 6px 10px; border-radius: ${radii.badge}px; background: ${colors.accentSoft}; font: 0.68rem/1.35 '${fonts.semiBold}', sans-serif; }
     .blank { letter-spacing: -0.1em; }
     .math { display: inline-block; max-width: 100%; }

@@ -32,7 +32,8 @@ const markdown = new Marked(markdownSyntax, {
     },
     {
       name: 'blank',
-      renderer: () => `<span class="blank">${BLANK_TEXT}</span>`,
+      renderer: token =>
+        `${token.text ? `${token.text}&nbsp;` : ''}<span class="blank">${BLANK_TEXT}</span>`,
     },
   ],
 });

@@ -1,0 +1,16 @@
+import { compareWithAverage } from './compareWithAverage';
+
+it('leaves the test out of the average that it is compared with', () => {
+  expect(
+    compareWithAverage(
+      { answered: 10, correct: 8 },
+      { answered: 20, correct: 13 },
+    ),
+  ).toBe(30);
+});
+
+it('has no comparison for the only test', () => {
+  const tally = { answered: 10, correct: 8 };
+
+  expect(compareWithAverage(tally, tally)).toBeNull();
+});
