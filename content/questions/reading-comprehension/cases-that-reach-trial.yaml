@@ -58,21 +58,23 @@ questions:
       In the last three sentences, beginning with “The tendency toward an even split,” the author
     choices:
       - id: a
-        text: raises an objection and shows that it rests on a factual error
-        explanation: The author accepts the point about manufacturers as true.
+        text: qualifies a generalization and then argues that the exceptions are too rare to matter
+        explanation: The author calls the tendency “fragile” and never suggests that exceptions are rare.
       - id: b
-        text: admits an exception and turns it to the argument’s advantage
+        text: qualifies a supporting claim on grounds that reinforce the main one
         correct: true
       - id: c
-        text: offers an example of the tendency that has just been described
-        explanation: The manufacturer is an example of a departure from that tendency.
+        text: adds a second mechanism that produces the same statistical pattern as the first
+        explanation: A manufacturer that tries only its surest cases would win most of them. This mechanism upsets the even split.
       - id: d
-        text: withdraws part of the criticism that was directed at the scholar
-        explanation: The qualification “offers the scholar no comfort.”
+        text: narrows the main conclusion while denying that the scholar’s case is among the exceptions
+        explanation: What is narrowed is the claim about an even split. The main conclusion, that victory rates are a poor guide to the law, gains support.
       - id: e
-        text: proposes a better measure of a reform’s success
-        explanation: No alternative measure is put forward.
+        text: identifies a circumstance in which the scholar’s measure would be reliable
+        explanation: Unequal stakes move the rate away from one half, but for a reason “other than the law’s generosity.”
     rationale: |
-      “Admittedly” concedes that trials do not always split evenly. “But” then observes that the exception is one more reason to distrust rates of victory, which was the author’s point all along.
+      Two claims are in play. The main one is that rates of victory do not reveal whom the law favors. The tendency toward an even split is only a reason for believing it.
 
-      A concession about a supporting claim can leave the main claim stronger than before.
+      The author admits that the tendency can fail, as when one side has more at stake. But that cause of failure is itself unrelated to the law’s generosity, so it is a further reason for the main claim.
+
+      After “admittedly,” work out exactly which claim is being weakened.

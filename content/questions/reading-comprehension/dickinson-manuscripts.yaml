@@ -12,24 +12,24 @@ questions:
       The last two sentences conclude the argument by
     choices:
       - id: a
-        text: vindicating the first editors against the charges of their successors
-        explanation: The first editors’ presumption is still treated as a mistake.
+        text: judging a remedy to be more damaging than the fault that it was meant to correct
+        explanation: “No great advance” says that the new view is little better, not that it is worse.
       - id: b
-        text: suggesting that two opposed approaches share a failure to discriminate
+        text: presenting the apparent reversal of an error as another version of it
         correct: true
       - id: c
-        text: conceding that nothing can be known about what Dickinson intended
-        explanation: The author has just inferred her intention by comparing two copies.
+        text: faulting two groups for supposing that a poet’s intentions can be recovered
+        explanation: The author supposes so too, having just inferred from two copies that a line break was unintended.
       - id: d
-        text: summarizing the steady progress that editors have made since her death
-        explanation: The latest position is called “no great advance.”
+        text: showing that opposite assumptions have led to the same editorial practice
+        explanation: The practices are opposite as well. One group altered the manuscripts freely, and the other objects to any printing.
       - id: e
-        text: introducing new evidence about Dickinson’s habits of composition
-        explanation: These sentences pass judgment. The evidence comes before them.
+        text: retracting the credit given earlier to one of two rival groups
+        explanation: The scholars’ attention to Dickinson’s alternative words remains useful. Only their blanket assumption is rejected.
     rationale: |
-      One group assumed that no oddity was meant, and the other assumes that every oddity was. The parallel wording presents these as versions of one fault: neither asks, case by case, which features matter.
+      The first editors took none of the oddities to be intended, and the recent scholars take all of them to be. These look like opposites, but the repeated verb “presume” shows what they share: each settles every case in advance instead of weighing the evidence.
 
-      Matching sentence patterns often signal that apparent opposites are being equated.
+      Parallel wording about opposed camps usually points to a common fault. Check that the answer names the right one.
   - id: reading-comprehension-dickinson-manuscripts-002
     topic: Inference
     format: multiSelect

@@ -61,18 +61,20 @@ questions:
     format: multiSelect
     difficulty: 4
     stem: |
-      It can be inferred that the author would find fault with a translation that rendered
+      It can be inferred that the author would agree with which of the following statements?
     choices:
       - id: a
-        text: a routine Russian greeting as a startling English phrase
+        text: The quality that reviewers commonly praise in a translation can misrepresent the original.
         correct: true
       - id: b
-        text: a startling Russian metaphor as a routine English phrase
+        text: What an unusual phrase in a translation can convey depends on how the rest has been rendered.
         correct: true
       - id: c
-        text: an eccentric Russian sentence in English that departs from current usage
-        explanation: The author wants translators to be able to show when a writer wrenches the language.
+        text: The method that Venuti favors fails to give readers a sense of the gap between two languages.
+        explanation: The author grants that the method has “preserved the distance between the languages.” The complaint is about the price of that success.
     rationale: |
-      The author objects to making a commonplace remark arresting. But the author also wants a writer’s real oddities shown, and faults a version in which “nothing” is strange as equally uniform. The standard is to match the original’s degree of strangeness.
+      Great writers sometimes “wrench the language,” and the last sentence treats a version in which nothing is strange as no less uniform than one in which everything is. So unbroken fluency, too, can misreport an author.
 
-      Rejecting one extreme does not commit an author to the other.
+      A translator who has made ordinary remarks strange has “no means left” of showing real strangeness. An odd phrase therefore works only against a plain background.
+
+      Criticizing one side of a dispute does not commit an author to the other side.

@@ -38,15 +38,17 @@ questions:
       Which of the following conclusions does the passage support?
     choices:
       - id: a
-        text: A governor who vetoes no bills is more powerful than one who vetoes many.
-        explanation: An absence of vetoes may signify mastery, but “it may also signify complete submission.”
+        text: A governor who often uses the veto probably has less influence on legislation than one who never does.
+        explanation: This merely reverses the naive observer’s mistake. An unused veto may signify either mastery or submission, and neither is called likelier.
       - id: b
-        text: Vetoes would cease if legislators always knew what the governor would accept.
-        explanation: Well-informed legislators might still provoke a veto to impress voters.
+        text: A decline in a governor’s vetoes need not reflect any shift of power between governor and legislature.
+        correct: true
       - id: c
-        text: The veto can influence the content of laws even if it is never used.
+        text: The veto of a bill need not mean that the plans of those who passed it have been frustrated.
         correct: true
     rationale: |
-      Legislators who foresee a veto amend a bill “in advance until it is acceptable,” so the power works without being exercised. The passage gives two meanings for an absence of vetoes and two causes of their occurrence, and each unsupported statement forgets one of a pair.
+      Vetoes arise mainly when legislators misjudge the governor or when an election is near. Their number could therefore fall just because legislators have come to know the governor, or because the election is over.
 
-      If a passage offers two possible causes, eliminating one does not eliminate the effect.
+      And legislators who “court a rejection” in order to impress voters get exactly what they planned when the veto comes.
+
+      Showing that a measure is unreliable does not show that its opposite is reliable.

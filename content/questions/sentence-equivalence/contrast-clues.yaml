@@ -719,32 +719,32 @@ questions:
     requiredChoiceCount: 2
     difficulty: 5
     stem: |
-      Readers who take the memoirist’s seemingly blurted confidences at face value underrate her: it requires no small cunning to appear so consistently _____.
+      Whereas earlier critics could not imagine the hymns without their obscurity, Okafor, who has traced the text back through six careless printings, considers most of that obscurity _____.
     choices:
       - id: a
-        text: ingenious
-        explanation: Ingenious means clever. That is what she is, but readers who underrate her cannot be seeing it.
+        text: immanent
+        explanation: Immanent means dwelling within a thing, which is how the earlier critics saw the obscurity.
       - id: b
-        text: artless
+        text: adventitious
         correct: true
       - id: c
-        text: disingenuous
-        explanation: This means falsely posing as frank. It may describe her real conduct, but not how she appears.
+        text: hermetic
+        explanation: Hermetic means sealed against understanding. It echoes “obscurity” and makes no contrast with the earlier view.
       - id: d
-        text: guileless
+        text: extrinsic
         correct: true
       - id: e
-        text: wily
-        explanation: Wily means cunning, the hidden reality and not the surface that readers accept.
+        text: constitutive
+        explanation: This pairs with “immanent,” but what is constitutive makes a thing what it is, and printers’ errors do not.
       - id: f
-        text: circumspect
-        explanation: Circumspect means cautious, whereas her confidences seem to be “blurted.”
+        text: oracular
+        explanation: Oracular means mysterious in the manner of a prophecy. Like “hermetic,” it dignifies what Okafor puts down to misprints.
     rationale: |
-      The memoirist seems to blurt things out, and readers who believe that “underrate her,” because the effect takes real cunning (“no small” means “a great deal of”). The blank describes the appearance, which is the opposite of cunning.
+      The earlier critics took the obscurity to be part of the hymns’ nature. “Whereas” calls for the opposite, and the careless printings explain it: the obscurity crept in afterward.
 
-      **Artless** and **guileless** both mean natural and free of calculation or deceit.
+      **Adventitious** (added from outside, by chance) and **extrinsic** (not belonging to a thing’s nature) both say so.
 
-      *Artless* seldom means “unskilled” on this exam. Its “art” is the art of *artful* and *artifice*.
+      Work out the exact point of disagreement. Here it is where a quality came from, not how much of it there is.
   - id: sentence-equivalence-contrast-clues-025
     format: multiSelect
     requiredChoiceCount: 2

@@ -626,63 +626,63 @@ questions:
     requiredChoiceCount: 2
     difficulty: 4
     stem: |
-      Outright censorship at least announces itself and so can be resisted; the influence of advertisers on a newspaper is more _____, shaping coverage through editors who sincerely believe themselves free.
+      The senator’s enemies, who had demanded the audit, could not complain that it had uncovered no irregularities or left any room to doubt them; what dismayed them was that the irregularities were so _____.
     choices:
       - id: a
-        text: flagrant
-        explanation: Flagrant means glaringly obvious, which describes the censorship that announces itself.
+        text: egregious
+        explanation: Egregious means outstandingly bad. That would dismay the senator’s friends and delight her enemies.
       - id: b
-        text: salutary
-        explanation: Salutary means beneficial, but “at least” implies that advertisers’ influence is in one way worse than censorship.
+        text: conjectural
+        explanation: Conjectural means based on guesswork, but the audit left no room for doubt.
       - id: c
-        text: blatant
-        explanation: This pairs with “flagrant,” but editors could not overlook a blatant influence.
+        text: flagrant
+        explanation: This pairs with “egregious,” but glaring misconduct is what her enemies were hoping for.
       - id: d
-        text: insidious
+        text: picayune
         correct: true
       - id: e
-        text: stealthy
+        text: paltry
         correct: true
       - id: f
-        text: wholesome
-        explanation: Like “salutary,” this takes the editors’ feeling of freedom for the real thing.
+        text: suppositional
+        explanation: Like “conjectural,” this would make the findings uncertain, a complaint that the sentence rules out.
     rationale: |
-      Censorship has one merit: people can see it. Advertisers’ influence lacks that merit, since even the editors through whom it works do not notice it.
+      The people dismayed are the senator’s enemies, who wanted a scandal. The irregularities exist and are proved, so the disappointment must be that they are too small to hurt her.
 
-      **Insidious** (doing harm gradually and unseen) and **stealthy** (acting so as to escape notice) both fit.
+      **Picayune** and **paltry** both mean petty or trifling.
 
-      “At least” names the one good point of a bad thing, and tells you that the next thing lacks it.
+      Before deciding whether a blank is good news or bad, check whose reaction the sentence reports.
   - id: sentence-equivalence-decoy-pairs-022
     format: multiSelect
     requiredChoiceCount: 2
     difficulty: 4
     stem: |
-      Because she published on fossils, tides, and Etruscan coins alike, Lady Ansel is often written off as one more aristocratic _____, a judgment that specialists in each of those fields are quick to correct.
+      In protesting that the late treasurer died no richer than he was born, his defenders answer a charge that no one has brought: those who blame him for the empty vaults say only that he was _____.
     choices:
       - id: a
-        text: polymath
-        explanation: A polymath has mastered many fields. That is the specialists’ view of her, and no one is “written off” as such.
+        text: venal
+        explanation: Venal means open to bribery. Self-enrichment is the charge that no one has brought.
       - id: b
-        text: dilettante
+        text: improvident
         correct: true
       - id: c
-        text: savant
-        explanation: A savant is a person of great learning. Like “polymath,” it is praise where a dismissal is needed.
+        text: rapacious
+        explanation: Rapacious means grasping. Like “venal,” it is an accusation that his modest estate really would answer.
       - id: d
-        text: philistine
-        explanation: A philistine is hostile to learning and culture, a charge that wide publication would not provoke.
+        text: parsimonious
+        explanation: A parsimonious, or stingy, treasurer would have left the vaults full.
       - id: e
-        text: monomaniac
-        explanation: A monomaniac is obsessed with one subject, and she wrote on three unrelated ones.
+        text: tightfisted
+        explanation: This pairs with “parsimonious,” but reluctance to spend does not empty a treasury.
       - id: f
-        text: dabbler
+        text: prodigal
         correct: true
     rationale: |
-      The label arises from her range of subjects, and it is an insult, since she is “written off” with it. The insulting word for someone with many interests implies that she pursued none seriously.
+      The defenders show that the treasurer did not enrich himself, and we are told that this misses the point. The real charge must explain the empty vaults without implying greed.
 
-      A **dilettante** or **dabbler** takes up subjects superficially, for amusement.
+      **Improvident** (failing to provide for the future) and **prodigal** (wastefully extravagant) both accuse him of careless spending.
 
-      The same facts can earn a flattering name or a scornful one. The verb that introduces the label tells you which.
+      When a sentence mentions a charge in order to set it aside, expect a decoy pair that names that charge.
   - id: sentence-equivalence-decoy-pairs-023
     format: multiSelect
     requiredChoiceCount: 2

@@ -564,32 +564,32 @@ questions:
     requiredChoiceCount: 2
     difficulty: 4
     stem: |
-      To most of the guild’s printers, machine-set type was merely regrettable; to its founder, who left the room if the subject was raised and disinherited a son for defending it, it was _____.
+      The dean contradicted both the student’s accusers, who thought expulsion too good for him, and his friends, who denied that he had done anything wrong, when she pronounced his conduct _____.
     choices:
       - id: a
-        text: unfortunate
-        explanation: This is no stronger than “regrettable,” so it would not set the founder apart.
+        text: unexceptionable
+        explanation: Unexceptionable means open to no objection, which is just what his friends maintained.
       - id: b
-        text: sacrosanct
-        explanation: Sacrosanct means too sacred to criticize, but he punished his son for defending machine-set type.
+        text: unconscionable
+        explanation: Unconscionable means shockingly wrong. This would agree with his accusers.
       - id: c
-        text: anathema
+        text: venial
         correct: true
       - id: d
-        text: inconsequential
-        explanation: No one disinherits a child over something that does not matter to him.
+        text: irreproachable
+        explanation: This pairs with “unexceptionable,” but finding no fault contradicts only the accusers.
       - id: e
-        text: disappointing
-        explanation: Like “unfortunate,” this has the right direction and far too little force.
+        text: execrable
+        explanation: Execrable means detestable. Like “unconscionable,” it contradicts only the friends.
       - id: f
-        text: abhorrent
+        text: pardonable
         correct: true
     rationale: |
-      The printers and the founder all dislike machine-set type; they differ in degree. They find it “merely” regrettable, while he cannot bear to hear of it.
+      To contradict the friends, the dean must find a fault. To contradict the accusers, she must find it a small one.
 
-      Something that is **anathema** to a person is utterly detested, or **abhorrent**.
+      **Venial** (wrong but easily forgiven) and **pardonable** do both, since only an offense can be pardoned. Do not confuse “venial” with “venal,” which means corrupt.
 
-      *Anathema* is a noun that is often used without an article, so it can pair with an adjective.
+      If a sentence rejects both ends of a scale, look for the words that lie between them.
   - id: sentence-equivalence-degree-and-tone-020
     format: multiSelect
     requiredChoiceCount: 2
@@ -657,32 +657,32 @@ questions:
     requiredChoiceCount: 2
     difficulty: 4
     stem: |
-      The plum growers have learned to fear a perfect summer more than a poor one, since a short crop at least commands a price, whereas the _____ that follows ideal weather may not repay the cost of picking.
+      There was never any dispute about what the minister had done, only about what to call it: her friends spoke of prudence, impartial observers of a prudence carried rather far, and her enemies of _____.
     choices:
       - id: a
-        text: sufficiency
-        explanation: A sufficiency is just enough, and just enough fruit would not make prices collapse.
+        text: circumspection
+        explanation: Circumspection is careful attention to risk. It is a compliment, and so belongs to her friends.
       - id: b
-        text: shortfall
-        explanation: A shortfall is the “short crop” of a poor summer, which does command a price.
+        text: temerity
+        explanation: Temerity, or reckless boldness, is hostile enough, but it could not describe the same conduct that others call too prudent.
       - id: c
-        text: blight
-        explanation: Disease would be a reason for fear, but it would produce another short crop instead of its opposite.
+        text: discretion
+        explanation: This pairs with “circumspection,” but the series moves from praise toward blame.
       - id: d
-        text: surfeit
+        text: pusillanimity
         correct: true
       - id: e
-        text: glut
+        text: cravenness
         correct: true
       - id: f
-        text: scarcity
-        explanation: This pairs with “shortfall” and is what farmers are usually thought to fear, but “whereas” requires the reverse.
+        text: impetuosity
+        explanation: Like “temerity,” this alleges too little caution, which would be a dispute about what she had done.
     rationale: |
-      “Whereas” contrasts the blank with a short crop. Ideal weather yields so many plums that the price falls below the cost of harvesting. The word must mean not just plenty but too much.
+      All three groups describe the same cautious behavior, each less kindly than the one before. The blank needs an insulting name for too much caution.
 
-      A **surfeit** or **glut** is an excessive supply.
+      **Pusillanimity** and **cravenness** both mean cowardice.
 
-      Distinguish three amounts: too little, enough, and too much. Only the last turns abundance into a problem.
+      An enemy’s word for a virtue is usually its excess, not its opposite.
   - id: sentence-equivalence-degree-and-tone-023
     format: multiSelect
     requiredChoiceCount: 2

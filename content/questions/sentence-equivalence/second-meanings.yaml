@@ -533,32 +533,32 @@ questions:
     requiredChoiceCount: 2
     difficulty: 4
     stem: |
-      The ambassador’s dispatches from the besieged city are models of composure; only the handwriting, which deteriorates from week to week, _____ the strain she was under.
+      Too proud to abandon her theory but too scrupulous to misrepresent the fossils that told against it, the paleontologist would go no further than to _____ that they were awkward.
     choices:
       - id: a
-        text: dissembles
-        explanation: To dissemble is to hide the truth. That is what the calm wording does, not the handwriting.
+        text: affect
+        explanation: To affect can mean to pretend, but the fossils really were awkward for her theory.
       - id: b
-        text: forsakes
-        explanation: To forsake is to abandon, which is close only to the everyday sense of “betrays.”
+        text: dispute
+        explanation: To dispute that they were awkward would be to misrepresent them.
       - id: c
-        text: betrays
+        text: own
         correct: true
       - id: d
-        text: masks
-        explanation: This pairs with “dissembles,” but worsening handwriting makes the strain visible.
+        text: feign
+        explanation: This pairs with “affect,” but a scrupulous person does not pretend, and she had no need to.
       - id: e
-        text: discloses
+        text: allow
         correct: true
       - id: f
-        text: assuages
-        explanation: To assuage is to relieve. The handwriting is a symptom of the strain and no remedy for it.
+        text: contest
+        explanation: Like “dispute,” this suits her pride but ignores her scruples.
     rationale: |
-      The wording of the dispatches is calm. “Only” sets the handwriting apart as the one thing that shows how she really felt.
+      The fossils “told against” the theory, that is, counted against it. Honesty makes her admit as much, and pride keeps her from doing more.
 
-      To **betray** a feeling is to **disclose** it without meaning to.
+      To **own** and to **allow** can both mean to admit that something is true.
 
-      When its object is an emotion or a fact, *betray* means “give away,” and no treachery is involved.
+      When two everyday words seem to have nothing in common, try each in the sentence’s exact construction.
   - id: sentence-equivalence-second-meanings-019
     format: multiSelect
     requiredChoiceCount: 2

@@ -310,73 +310,75 @@ questions:
     format: multiBlank
     difficulty: 4
     stem: |
-      So thoroughly have the director’s innovations been (i) _____ by later filmmakers that students who come to her work today often find it (ii) _____, and have to be told that the films they think she is copying were all made after hers.
+      So completely have the director’s once (i) _____ methods prevailed that the students who now find her films (ii) _____ are, without knowing it, paying a greater tribute to her influence than are those who profess to be astonished by them.
     choices:
       - id: a
         blankIndex: 0
-        text: repudiated
-        explanation: If later filmmakers had rejected her methods, their films would not resemble hers.
+        text: canonical
+        explanation: Canonical means accepted as standard. That is what the methods are now, not what they once were.
       - id: b
         blankIndex: 0
-        text: overlooked
-        explanation: Innovations that nobody noticed would still look fresh to students.
+        text: hidebound
+        explanation: Hidebound methods cling to convention, so they would have had no resistance to overcome and no new influence to exert.
       - id: c
         blankIndex: 0
-        text: absorbed
+        text: outré
         correct: true
       - id: d
         blankIndex: 1
-        text: derivative
+        text: shopworn
         correct: true
       - id: e
         blankIndex: 1
         text: seminal
-        explanation: Seminal means highly influential. Her work is, but that is what the students fail to see.
+        explanation: Seminal means highly influential. Students who said that would know that they were paying tribute.
       - id: f
         blankIndex: 1
-        text: impenetrable
-        explanation: The students find her work too familiar, not too difficult.
+        text: recondite
+        explanation: Recondite means obscure. If students found the films hard to follow, that would suggest that her methods had not caught on.
     rationale: |
-      The students think that she is copying other films, so they find her work **derivative**, or unoriginal. In fact those films came later, so their makers must have **absorbed** her innovations.
+      “Once” contrasts the methods’ past with their present triumph, so they began as **outré** (startlingly unconventional).
 
-      The order in which people meet things can be the reverse of the order in which they were made; keep both timelines in view.
+      The tribute is paid “without knowing it,” so it must sound like a complaint while proving her influence. Students who find the films **shopworn** (stale from overuse) do so because everyone has since copied them.
+
+      A small phrase such as “without knowing it” can reverse the tone that a blank needs.
 
   - id: text-completion-shifts-over-time-012
     format: multiBlank
     difficulty: 5
     stem: |
-      While it was a persecuted minority, the sect argued eloquently that no government may coerce belief. Its conduct on coming to power suggests that this position had been more (i) _____ than principled: within a year it was (ii) _____ rival forms of worship under the very statutes from which it had so lately suffered.
+      The sect’s passage from pleading for toleration to persecuting its rivals used to be described as (i) _____. But its earliest tracts, which claim liberty always for the truth and never for error, suggest that all it had lacked in its gentler days was the (ii) _____.
     choices:
       - id: a
         blankIndex: 0
-        text: quixotic
-        explanation: Quixotic means impractically idealistic, but arguing for tolerance served the sect’s practical interest.
+        text: a consummation
+        explanation: A consummation fulfills what was intended from the start. That is the newer view, which “But” opposes to the old.
       - id: b
         blankIndex: 0
-        text: prudential
+        text: an apostasy
         correct: true
       - id: c
         blankIndex: 0
-        text: doctrinaire
-        explanation: A doctrinaire group clings to its theory whatever the circumstances. This one dropped it as soon as they changed.
+        text: a rapprochement
+        explanation: A rapprochement is a renewal of friendly relations, the reverse of a turn to persecution.
       - id: d
         blankIndex: 1
-        text: prescribing
-        explanation: To prescribe is to require or recommend, which the sect would not do for its rivals’ worship.
+        text: inclination
+        explanation: If the sect had lacked the wish to persecute, it really would have changed its mind. The tracts suggest that it never meant to tolerate error.
       - id: e
         blankIndex: 1
-        text: countenancing
-        explanation: To countenance is to tolerate, which would have shown that the earlier position was principled.
+        text: compunction
+        explanation: Compunction is moral unease. Lacking it would not have held the sect back from persecuting.
       - id: f
         blankIndex: 1
-        text: proscribing
+        text: wherewithal
         correct: true
     rationale: |
-      The statutes had been used to persecute the sect, so using them on rivals means **proscribing**, or banning, their worship.
+      Begin with the tracts. To claim liberty only “for the truth” is to claim it only for oneself, so the sect never believed in tolerating others. It was gentle because it lacked the **wherewithal** (the means) to be otherwise.
 
-      A group that favors tolerance only while it is weak holds that view out of self-protection. **Prudential** means based on a calculation of one’s own advantage or safety.
+      “But” sets this against the older description, which must have seen a real change of belief: an **apostasy**, or abandonment of one’s principles.
 
-      Later conduct can be offered as evidence of an earlier motive; “had been” tells you that the blank looks back.
+      When the first blank has no clue of its own, solve the later one and reason backward across the contrast.
 
   - id: text-completion-shifts-over-time-013
     format: multiBlank
@@ -523,48 +525,50 @@ questions:
     format: multiBlank
     difficulty: 4
     stem: |
-      The admiral’s first biographers (i) _____ him, and the next generation, as if in penance, could find nothing in him but vanity and luck. The latest study is welcome as a (ii) _____ to both, though its author is so anxious to be fair that she (iii) _____ to the last page, leaning now toward one verdict and now toward the other.
+      The admiral’s first biographers were so (i) _____ that their successors could win a name for daring merely by granting that he had once lost his temper. Now that (ii) _____ has in its turn become obligatory, the latest study, which finds him on the whole a competent officer, has an air of (iii) _____ that is remarkable in so tepid a verdict.
     choices:
       - id: a
         blankIndex: 0
-        text: lionized
+        text: adulatory
         correct: true
       - id: b
         blankIndex: 0
-        text: vilified
-        explanation: To vilify is to abuse. The next generation’s hostility would then continue the first view instead of atoning for it.
+        text: captious
+        explanation: Captious means faultfinding. After such biographers, admitting one small fault would take no daring.
       - id: c
         blankIndex: 0
-        text: demystified
-        explanation: Cutting him down to human size was the work of the second generation.
+        text: dispassionate
+        explanation: Impartial biographers would have recorded his faults already.
       - id: d
         blankIndex: 1
-        text: precursor
-        explanation: A precursor comes earlier, and this is the latest study.
+        text: encomium
+        explanation: Encomium is high praise, the original fashion. “In its turn” calls for the one that replaced it.
       - id: e
         blankIndex: 1
-        text: corrective
+        text: detraction
         correct: true
       - id: f
         blankIndex: 1
-        text: capitulation
-        explanation: A capitulation is a surrender, and giving in to two distorted views would not be welcome.
+        text: reticence
+        explanation: Reticence is reluctance to speak, but the successors began a fashion for mentioning faults.
       - id: g
         blankIndex: 2
-        text: pontificates
-        explanation: To pontificate is to pronounce with pompous certainty, but she cannot settle on a verdict.
+        text: conformity
+        explanation: If running the admiral down is obligatory, calling him competent breaks the rule.
       - id: h
         blankIndex: 2
-        text: inveighs
-        explanation: To inveigh is to attack bitterly, which is not a result of being anxious to be fair.
+        text: asperity
+        explanation: Asperity is harshness. “Competent” would have sounded harsh in the age of praise, but now it sounds generous.
       - id: i
         blankIndex: 2
-        text: vacillates
+        text: effrontery
         correct: true
     rationale: |
-      The second generation was harsh “as if in penance,” that is, to make up for an opposite excess. So the first **lionized** him, treating him as a hero. A fair study is a **corrective** to both extremes, though its author **vacillates**, or wavers, between them.
+      If admitting one fit of temper seemed daring, the first biographers must have been **adulatory** (full of excessive praise). The faultfinding that began so modestly has “in its turn” become the rule, so **detraction** (belittling) is now expected.
 
-      Accounts of a reputation often run from praise to backlash to balance; locate each blank on that arc.
+      Against that background even lukewarm approval defies the fashion, and takes on an air of **effrontery** (shameless boldness).
+
+      The same statement can be timid in one period and bold in another, so keep track of which period each blank is in.
 
   - id: text-completion-shifts-over-time-017
     format: multiBlank
