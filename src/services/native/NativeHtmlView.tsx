@@ -3,10 +3,10 @@ import { Platform, StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 import type { HtmlViewProps } from '../appDependencies';
 
-// iOS resolves the app's registered fonts by name, so it needs no font directory.
+/** The directory of the font files. iOS resolves a relative path against the app bundle. */
 const BASE_URL = Platform.select({
   android: 'file:///android_asset/fonts/',
-  default: 'about:blank',
+  default: '.',
 });
 
 export function NativeHtmlView({ html, title }: HtmlViewProps): ReactElement {
@@ -19,7 +19,7 @@ export function NativeHtmlView({ html, title }: HtmlViewProps): ReactElement {
       aria-label={title}
       source={{ html, baseUrl: BASE_URL }}
       originWhitelist={['*']}
-      onShouldStartLoadWithRequest={request => request.url === BASE_URL}
+      onShouldStartLoadWithRequest={request => request.url.startsWith('file:')}
       javaScriptEnabled={false}
       // The document already applies the system font scale.
       textZoom={100}
