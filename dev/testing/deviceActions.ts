@@ -1,19 +1,16 @@
-import { randomUUID } from 'node:crypto';
-import { toggleChoice } from '../../src/domain/choiceSelection';
-import type { Question } from '../../src/domain/contentTypes';
 import { MAX_QUESTION_COUNT } from '../../src/domain/limits';
 import type { TestSession } from '../../src/domain/progressTypes';
 import { getCurrentIndex } from '../../src/domain/testSession';
 import type { Api, Schemas } from '../../src/services/api/Api';
 import type { AnswerSubmission } from '../../src/store/progressStore';
 import { FakeServer } from '../fake-api/FakeServer';
+import { buildCredentials, registerAccount } from './accounts';
+import { pickChoices } from './pickChoices';
 import { TestDevice, type TestServer } from './TestDevice';
 
-type Credentials = Schemas['Credentials'];
+export { buildCredentials, pickChoices, registerAccount };
 
-export function buildCredentials(): Credentials {
-  return { email: `${randomUUID()}@example.com`, password: 'test-password' };
-}
+type Credentials = Schemas['Credentials'];
 
 export async function launchDevice(server: TestServer): Promise<TestDevice> {
   const device = new TestDevice(server);
@@ -38,17 +35,6 @@ export async function launchSignedInDevice(
   return device;
 }
 
-/** Registers an account without a device. `api` is a client that has its access token. */
-export async function registerAccount(server: TestServer) {
-  const credentials = buildCredentials();
-  const tokens = await server.createApi().register(credentials);
-  return {
-    credentials,
-    tokens,
-    api: server.createApi(() => tokens.accessToken),
-  };
-}
-
 /** Creates an account and a synced device that is signed in to it, with no recorded calls. */
 export async function setUpAccount<Server extends TestServer = FakeServer>(
   server: Server = new FakeServer() as TestServer as Server,
@@ -71,20 +57,6 @@ export function startTest(
     { subjectIds, mode: 'seenLeast' },
     questionCount,
   );
-}
-
-/** Returns a complete selection that is graded as `correct`. */
-export function pickChoices(question: Question, correct: boolean): string[] {
-  const { choices, correctChoiceIds } = question;
-  const incorrectChoice = choices.find(
-    choice => !correctChoiceIds.includes(choice.id),
-  );
-  if (correct) {
-    return correctChoiceIds;
-  }
-  return incorrectChoice
-    ? toggleChoice(question, correctChoiceIds, incorrectChoice.id)
-    : correctChoiceIds.slice(1);
 }
 
 /** Builds the answer to the session's first unanswered item. */

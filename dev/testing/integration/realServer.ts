@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import type { ApiFactory } from '../../../src/services/api/Api';
 import { createHttpApi } from '../../../src/services/api/httpApi';
 import { waitUntil } from '../asyncHelpers';
+import { runPython } from './serverProcess';
 
 /** The development server prints each mail to its log. */
 function findResetCode(email: string): string | undefined {
@@ -22,4 +23,10 @@ export const realServer = {
     await waitUntil(() => findResetCode(email) !== undefined);
     return findResetCode(email)!;
   },
+  /** Runs the publisher's command line with `args`, and returns its standard output. */
+  runPublisherCommand: (args: string[]): string =>
+    runPython(
+      ['-m', 'quartile', ...args],
+      process.env.INTEGRATION_DATABASE_URL!,
+    ),
 };

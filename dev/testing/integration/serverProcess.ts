@@ -9,7 +9,6 @@ import { waitUntil } from '../asyncHelpers';
 
 const SERVER_DIRECTORY = path.resolve(__dirname, '../../../server');
 const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
-const CONTENT_DIRECTORY = path.join(__dirname, 'content');
 const DROP_DATABASE_SCRIPT =
   'import os; from dev.databases import drop_database; drop_database(os.environ["DATABASE_URL"])';
 const STARTUP_TIMEOUT_MS = 60_000;
@@ -42,23 +41,33 @@ function isHealthy(apiUrl: string): Promise<boolean> {
   );
 }
 
-/** Starts the real server on a free loopback port and a new database. */
-export async function startServer(): Promise<{
+function buildProcessOptions(databaseUrl: string) {
+  return {
+    cwd: SERVER_DIRECTORY,
+    env: { ...process.env, DATABASE_URL: databaseUrl },
+  };
+}
+
+/** Runs the server's Python interpreter with `args`, and returns its standard output. */
+export function runPython(args: string[], databaseUrl: string): string {
+  return execFileSync(PYTHON_PATH, args, {
+    ...buildProcessOptions(databaseUrl),
+    encoding: 'utf8',
+  });
+}
+
+/** Starts the real server on a free loopback port and a new database with `contentDirectory` published. */
+export async function startServer(contentDirectory: string): Promise<{
   apiUrl: string;
+  databaseUrl: string;
   logPath: string;
 }> {
   const databaseName = `quartile_integration_${randomBytes(8).toString('hex')}`;
-  const options = {
-    cwd: SERVER_DIRECTORY,
-    env: { ...process.env, DATABASE_URL: buildDatabaseUrl(databaseName) },
-  };
-  cleanUpSteps.push(() =>
-    execFileSync(PYTHON_PATH, ['-c', DROP_DATABASE_SCRIPT], options),
-  );
-  execFileSync(
-    PYTHON_PATH,
-    ['-m', 'dev', 'prepare', '--content-directory', CONTENT_DIRECTORY],
-    options,
+  const databaseUrl = buildDatabaseUrl(databaseName);
+  cleanUpSteps.push(() => runPython(['-c', DROP_DATABASE_SCRIPT], databaseUrl));
+  runPython(
+    ['-m', 'dev', 'prepare', '--content-directory', contentDirectory],
+    databaseUrl,
   );
 
   const port = await findFreePort();
@@ -68,7 +77,7 @@ export async function startServer(): Promise<{
     PYTHON_PATH,
     ['-m', 'dev', 'serve', '--port', String(port)],
     {
-      ...options,
+      ...buildProcessOptions(databaseUrl),
       stdio: ['ignore', logDescriptor, logDescriptor],
     },
   );
@@ -89,7 +98,7 @@ export async function startServer(): Promise<{
     }
     return isHealthy(apiUrl);
   }, STARTUP_TIMEOUT_MS);
-  return { apiUrl, logPath };
+  return { apiUrl, databaseUrl, logPath };
 }
 
 /** Stops the server and drops its database, also after a failed `startServer`. */

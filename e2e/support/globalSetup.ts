@@ -1,0 +1,49 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { build, preview, type PreviewServer } from 'vite';
+import { setUpServer } from '../../dev/testing/integration/globalSetup';
+import { stopServer } from '../../dev/testing/integration/serverProcess';
+
+const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+
+/** Serves a development build, because React logs its warnings only in that build. */
+async function startPreview(outputDirectory: string): Promise<PreviewServer> {
+  Object.assign(process.env, {
+    NODE_ENV: 'development',
+    VITE_API_URL: process.env.INTEGRATION_API_URL,
+  });
+  const config = {
+    configFile: path.join(ROOT_DIRECTORY, 'dev/preview/vite.config.mts'),
+    mode: 'development',
+    logLevel: 'error',
+    build: { outDir: outputDirectory, minify: false },
+    preview: { port: 0 },
+  } as const;
+  await build(config);
+  return preview(config);
+}
+
+/** Starts the API and the preview, and returns the function that stops them. */
+export default async function setUpServers(): Promise<() => Promise<void>> {
+  await setUpServer(path.join(ROOT_DIRECTORY, 'content'));
+  const outputDirectory = await mkdtemp(
+    path.join(tmpdir(), 'quartile-preview-'),
+  );
+  let previewServer: PreviewServer | undefined;
+
+  async function tearDownServers(): Promise<void> {
+    await stopServer();
+    await previewServer?.close();
+    await rm(outputDirectory, { recursive: true });
+  }
+
+  try {
+    previewServer = await startPreview(outputDirectory);
+  } catch (error) {
+    await tearDownServers();
+    throw error;
+  }
+  process.env.PREVIEW_URL = previewServer.resolvedUrls?.local[0];
+  return tearDownServers;
+}
