@@ -18,11 +18,15 @@ SEND_MAIL_TASK = "quartile.send_mail"
 # Delays of up to 2, 4, ... 256 seconds keep the last attempt within a reset code's lifetime.
 RETRY_BACKOFF_SECONDS = 2
 MAX_RETRIES = 8
+# Celery logs this in place of the arguments, which hold a reset code.
+REDACTED_KWARGS = "<redacted>"
 
 
 def create_celery_app(settings: MailSettings) -> Celery:
     celery_app = Celery("quartile", broker=str(settings.redis_url))
     celery_app.conf.task_default_queue = "quartile-mail"
+    # At the DEBUG level, this logger prints the raw message of each task.
+    logging.getLogger("celery.pool").setLevel(logging.INFO)
 
     @celery_app.task(
         name=SEND_MAIL_TASK,
@@ -30,7 +34,7 @@ def create_celery_app(settings: MailSettings) -> Celery:
         acks_late=True,
         autoretry_for=(SMTPException, OSError),
         retry_backoff=RETRY_BACKOFF_SECONDS,
-        max_retries=MAX_RETRIES,
+        retry_kwargs={"max_retries": MAX_RETRIES, "kwargsrepr": REDACTED_KWARGS},
     )
     def send_mail(recipient: str, subject: str, body: str) -> None:
         asyncio.run(deliver_message(settings, MailMessage(recipient, subject, body)))
@@ -44,9 +48,8 @@ class CeleryMailer:
 
     def send_message(self, message: MailMessage) -> None:
         try:
-            # Celery logs `kwargsrepr` in place of the arguments, which hold a reset code.
             self.celery_app.send_task(
-                SEND_MAIL_TASK, kwargs=asdict(message), kwargsrepr="<redacted>"
+                SEND_MAIL_TASK, kwargs=asdict(message), kwargsrepr=REDACTED_KWARGS
             )
         except OperationalError as error:
             logger.error("Mail was not queued because Redis is unavailable: %s", error)

@@ -1,7 +1,7 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, bindparam, func, select
+from sqlalchemy import text
 from sqlalchemy.orm import Session
 
 from quartile.database import begin_snapshot
@@ -11,12 +11,15 @@ from quartile.rank.schemas import RankSnapshot
 MIN_RANKED_ANSWERS = 50
 
 # Cross-multiplication compares the two accuracies as exact fractions.
-IS_AT_OR_BELOW_USER = OverallStatRow.correct * bindparam(
-    "answered", type_=BigInteger
-) <= OverallStatRow.answered * bindparam("correct", type_=BigInteger)
-COUNT_PEERS = select(func.count(), func.count().filter(IS_AT_OR_BELOW_USER)).where(
-    OverallStatRow.answered >= MIN_RANKED_ANSWERS
-)
+COUNT_PEERS = text("""
+    SELECT count(*),
+           count(*) FILTER (
+               WHERE correct * CAST(:user_answered AS bigint)
+                  <= answered * CAST(:user_correct AS bigint)
+           )
+    FROM overall_stats
+    WHERE answered >= :min_answered
+""").bindparams(min_answered=MIN_RANKED_ANSWERS)
 
 
 def compute_rank(session: Session, user_id: UUID) -> RankSnapshot:
@@ -24,7 +27,7 @@ def compute_rank(session: Session, user_id: UUID) -> RankSnapshot:
     begin_snapshot(session)
     stat = session.get(OverallStatRow, user_id) or OverallStatRow(answered=0, correct=0)
     peer_count, at_or_below_count = session.execute(
-        COUNT_PEERS, {"answered": stat.answered, "correct": stat.correct}
+        COUNT_PEERS, {"user_answered": stat.answered, "user_correct": stat.correct}
     ).one()
     is_ranked = stat.answered >= MIN_RANKED_ANSWERS
     return RankSnapshot(

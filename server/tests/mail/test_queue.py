@@ -16,10 +16,12 @@ MESSAGE = MailMessage("name@example.com", "Subject", "Confidential body")
 
 
 @pytest.fixture
-def mailer(mail_settings):
+def mailer(mail_settings, caplog):
     """The production mailer, with a worker that consumes a Redis queue of its own."""
     if not os.environ.get("REDIS_URL"):
         pytest.skip("REDIS_URL is not set")
+    # The worker reads the log level once, when it starts.
+    caplog.set_level(logging.DEBUG, logger="celery")
     with create_celery_app(mail_settings) as celery_app:
         queue_name = celery_app.conf.task_default_queue = f"quartile-test-{uuid4()}"
         celery_app.conf.worker_hijack_root_logger = False
@@ -47,7 +49,6 @@ def test_worker_retries_after_a_temporary_failure(mailer, smtp_handler):
 
 
 def test_worker_logs_hold_no_message_body(mailer, smtp_handler, caplog):
-    caplog.set_level(logging.DEBUG)
     smtp_handler.remaining_failure_count = 1
 
     mailer.send_message(MESSAGE)
