@@ -41,10 +41,3 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 export type ReadingVariant = 'reading' | 'readingSmall' | 'tableCell';
-
-export function getSerifFont(isBold: boolean, isItalic: boolean): string {
-  if (isBold) {
-    return isItalic ? fonts.serifBoldItalic : fonts.serifBold;
-  }
-  return isItalic ? fonts.serifItalic : fonts.serif;
-}

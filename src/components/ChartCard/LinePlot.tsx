@@ -8,8 +8,8 @@ import { Circle, G, Text as SvgText } from 'react-native-svg';
 import type { Chart } from '../../domain/contentTypes';
 import { useChartTheme } from '../../hooks/useChartTheme';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
+import { semiBoldFace } from '../../theme/fontFaces';
 import { useTheme } from '../../theme/theme';
-import { fonts } from '../../theme/typography';
 import { formatNumber } from '../../utils/formatting';
 
 const PLOT_HEIGHT = 230;
@@ -52,7 +52,7 @@ export function LinePlot({ chart }: { chart: Chart }): ReactElement {
     const labelProps = {
       x,
       y: isHighest ? y - 9 : y + 18,
-      fontFamily: fonts.semiBold,
+      ...semiBoldFace,
       fontSize: 12,
       textAnchor: 'middle',
     } as const;

@@ -1,6 +1,6 @@
 import type { XmlAST } from 'react-native-svg';
 import { brandColors } from '../../theme/colors';
-import { getSerifFont } from '../../theme/typography';
+import { getSerifFace } from '../../theme/fontFaces';
 
 /** Gold is lighter than the text colour that a figure's opacities were chosen for. */
 const SHADING_OPACITY_FACTOR = 2;
@@ -10,10 +10,9 @@ export function applyAppStyle(
   node: XmlAST,
   inheritedFontStyle?: unknown,
 ): XmlAST {
-  // Each bundled face is its own family, so `fontStyle` becomes part of `fontFamily`.
   const { fontStyle = inheritedFontStyle, ...props } = node.props;
   if (node.tag === 'text') {
-    props.fontFamily = getSerifFont(false, fontStyle === 'italic');
+    Object.assign(props, getSerifFace({ isItalic: fontStyle === 'italic' }));
   } else if (props.fill === 'currentColor' && Number(props.fillOpacity) < 1) {
     props.fill = brandColors.gold;
     props.fillOpacity = String(

@@ -51,12 +51,15 @@ export function MathExpression({
         paddingTop: halfHeight - extentAboveMiddle,
       }}
     >
-      <SvgXml
-        xml={math.svg}
-        width={width}
-        height={height}
-        color={colors[color]}
-      />
+      <View style={{ width, height }}>
+        {/* Native Svg truncates a numeric size to whole points. */}
+        <SvgXml
+          xml={math.svg}
+          width="100%"
+          height="100%"
+          color={colors[color]}
+        />
+      </View>
     </View>
   );
 

@@ -3,7 +3,8 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { Span } from '../../domain/richText/parseRichText';
 import { getWrittenText } from '../../domain/richText/plainText';
 import type { ColorName } from '../../theme/colors';
-import { getSerifFont, type ReadingVariant } from '../../theme/typography';
+import { getSerifFace } from '../../theme/fontFaces';
+import type { ReadingVariant } from '../../theme/typography';
 import { AppText } from '../AppText';
 
 export interface TextAppearance {
@@ -31,10 +32,7 @@ function renderSpan(span: Span, index: number): ReactElement | string {
   }
   if (span.kind === 'text' && (span.isBold || span.isItalic)) {
     return (
-      <Text
-        key={index}
-        style={{ fontFamily: getSerifFont(span.isBold, span.isItalic) }}
-      >
+      <Text key={index} style={getSerifFace(span)}>
         {text}
       </Text>
     );

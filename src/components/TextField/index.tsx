@@ -73,7 +73,7 @@ export function TextField({
       {error !== undefined && (
         <AppText
           role="alert"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           variant="caption"
           color="danger"
         >

@@ -2,6 +2,7 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AbandonTestDialog } from '../../components/AbandonTestDialog';
 import { ActionBar } from '../../components/ActionBar';
 import { AppText } from '../../components/AppText';
@@ -34,6 +35,7 @@ export function TestSetupScreen({
   route,
 }: ScreenProps<'TestSetup'>): ReactElement {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const catalog = useContentStore(state => state.catalog);
   const stats = useProgressStore(state => state.stats);
   const startTest = useProgressStore(state => state.startTest);
@@ -88,10 +90,10 @@ export function TestSetupScreen({
         )}
         <DifficultyPicker value={difficultyBand} onChange={setDifficultyBand} />
       </FormScrollView>
-      <KeyboardStickyView>
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <ActionBar>
           <AppText
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
             variant="caption"
             color={canStart ? 'textMuted' : 'danger'}
             align="center"

@@ -30,3 +30,9 @@ it.each(['\\frac{1}', '\\unknown'])(
     expect(typesetMath(tex, 'inline')).toBeNull();
   },
 );
+
+it('draws a stretched bar without a nested svg element', () => {
+  const { svg } = typesetMath('0.\\overline{36}', 'inline');
+
+  expect(svg.match(/<svg/g)).toHaveLength(1);
+});

@@ -5,6 +5,7 @@ import { TeX } from 'mathjax-full/js/input/tex';
 import { AmsConfiguration } from 'mathjax-full/js/input/tex/ams/AmsConfiguration';
 import { mathjax } from 'mathjax-full/js/mathjax';
 import { SVG } from 'mathjax-full/js/output/svg';
+import { simplifySvg } from './simplifySvg';
 
 export interface TypesetMath {
   /** SVG markup in `currentColor`, with a `viewBox` and no size of its own. */
@@ -49,7 +50,7 @@ function createTypesetter(): Typesetter {
       .split(' ')
       .map(units => Number(units) / VIEW_BOX_UNITS_PER_EM);
     return {
-      svg: `<svg viewBox="${viewBox}">${shapes.replace(/ data-[\w-]+="[^"]*"/g, '')}</svg>`,
+      svg: `<svg viewBox="${viewBox}">${simplifySvg(shapes)}</svg>`,
       widthEm: width,
       heightEm: height,
       depthEm: top + height,
