@@ -189,7 +189,7 @@ questions:
         text: Jurors never face the voters either, and we trust them with far graver matters than zoning.
         explanation: The analogy suggests that the feature is tolerable. It names no good that the feature would do on a council.
       - id: d
-        text: A neglected reservoir takes twenty years to fail, and someone must be able to look past November.
+        text: A neglected reservoir takes twenty years to fail, and someone must be able to look past the next campaign.
         correct: true
       - id: e
         text: So many incumbents run unopposed that facing the voters is already little more than a ceremony.

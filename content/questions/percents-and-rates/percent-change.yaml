@@ -239,7 +239,7 @@ questions:
         correct: true
       - id: c
         text: \(22\frac{1}{2}\)
-        explanation: This takes the third year’s percent decreases from the first year’s revenue and costs.
+        explanation: This computes the third year’s decreases as percents of the first year’s revenue and costs, not the second year’s.
       - id: d
         text: 30
         explanation: This is \(2p\), the percent by which revenue fell.

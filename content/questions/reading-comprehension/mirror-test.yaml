@@ -59,7 +59,7 @@ questions:
   - id: reading-comprehension-mirror-test-003
     topic: Inference
     format: multiSelect
-    difficulty: 5
+    difficulty: 4
     stem: |
       Which of the following positions could a researcher hold without being open to the author’s criticism?
     choices:

@@ -26,7 +26,7 @@ questions:
         explanation: The Neptune hypothesis invoked an unobserved object and is treated as exemplary.
       - id: d
         text: Although Vulcan was a reasonable conjecture, Newton’s theory should have been discarded once the searches failed.
-        explanation: The author calls their retention of the theory “hardly unreasonable.”
+        explanation: Astronomers kept the theory after the searches failed, and the author calls this “hardly unreasonable.”
       - id: e
         text: No one failed prediction dictates that a theory be abandoned, but the decision can still be rational.
         correct: true

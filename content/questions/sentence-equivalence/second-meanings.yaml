@@ -533,14 +533,14 @@ questions:
     requiredChoiceCount: 2
     difficulty: 4
     stem: |
-      Too proud to abandon her theory but too scrupulous to misrepresent the fossils that told against it, the paleontologist would go no further than to _____ that they were awkward.
+      Too proud to abandon her theory but too scrupulous to deny that the fossils told against it, the paleontologist would go no further than to _____ that they were awkward.
     choices:
       - id: a
         text: affect
         explanation: To affect can mean to pretend, but the fossils really were awkward for her theory.
       - id: b
         text: dispute
-        explanation: To dispute that they were awkward would be to misrepresent them.
+        explanation: To dispute that they were awkward would be to make the very denial that her scruples forbid.
       - id: c
         text: own
         correct: true
