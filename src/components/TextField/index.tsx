@@ -57,6 +57,8 @@ export function TextField({
         {icon && <Icon icon={icon} color="textMuted" size={18} />}
         <TextInput
           aria-label={label}
+          // iOS has no live regions, so VoiceOver reads the error with the field.
+          accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
