@@ -24,7 +24,12 @@ function createScreenProject(platform) {
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpNativeModules.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/dev/testing/setUpNativeModules.ts',
+      '<rootDir>/dev/testing/consoleGuard.ts',
+    ],
+    globals: { EXPECTED_PLATFORM: platform },
+    clearMocks: true,
     testMatch: ['**/*.test.tsx'],
   };
 }
