@@ -11,6 +11,7 @@ import {
   Platform,
   type Role,
 } from 'react-native';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/hooks/useDoubleTapLock';
 import { advanceTime } from './asyncHelpers';
 import { listHostElements, type Name } from './screenQueries';
 import type { TestDevice } from './TestDevice';
@@ -29,6 +30,11 @@ export function flushUpdates(): Promise<void> {
   return advanceClock(0);
 }
 
+/** Waits until a press no longer counts as the second tap of a double tap. */
+export function waitForDoubleTapLock(): Promise<void> {
+  return advanceClock(DOUBLE_TAP_INTERVAL_MS);
+}
+
 export async function pressControl(role: Role, name: Name): Promise<void> {
   await user.press(screen.getByRole(role, { name }));
   await flushUpdates();
@@ -42,6 +48,7 @@ export async function pressDialogButton(
   dialogTitle: string,
   name: Name,
 ): Promise<void> {
+  await waitForDoubleTapLock();
   const dialog = screen.getByLabelText(dialogTitle);
   await user.press(within(dialog).getByRole('button', { name }));
   await flushUpdates();

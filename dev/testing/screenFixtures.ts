@@ -14,10 +14,10 @@ import { failCalls } from './interceptors';
 import { buildItem, buildSession } from './progressBuilders';
 import { renderApp } from './renderApp';
 import {
-  advanceClock,
   emitContentVersion,
   pressButton,
   pressControl,
+  waitForDoubleTapLock,
 } from './screenActions';
 import { TestDevice } from './TestDevice';
 
@@ -112,9 +112,9 @@ export async function submitChoice(choiceName: string): Promise<void> {
   await pressButton('Submit');
 }
 
-/** Presses Next or See results, once a press no longer counts as a double tap on Submit. */
+/** Presses Next or See results. */
 export async function pressNext(): Promise<void> {
-  await advanceClock(500);
+  await waitForDoubleTapLock();
   await pressButton(/^(Next|See results)$/);
 }
 

@@ -14,6 +14,14 @@ export function indexById<T extends { id: string }>(
   return recordsById;
 }
 
+export function getById<T>(recordsById: ReadonlyMap<string, T>, id: string): T {
+  const record = recordsById.get(id);
+  if (record === undefined) {
+    throw new RangeError(`No record has id ${id}`);
+  }
+  return record;
+}
+
 export function groupByKey<T, Key>(
   values: readonly T[],
   getKey: (value: T) => Key,

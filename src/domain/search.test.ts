@@ -17,6 +17,12 @@ it.each([
   ['without its accent', { stem: 'A naïve view' }, 'naive'],
   ['without its thousands separator', { stem: '\\(1{,}200\\) cars' }, '1200'],
   ['with regular expression characters', { stem: 'Find \\(f(x+1)\\)' }, 'f(x+'],
+  [
+    'with a percent sign that TeX escapes',
+    { stem: 'A rise of \\(20\\%\\)' },
+    '20%',
+  ],
+  ['with a hyphen for its minus sign', { stem: 'It fell to −5' }, '-5'],
   ['by a choice', { choices: [buildChoice({ text: 'laconic' })] }, 'laconic'],
   ['by its topic', { topic: 'Remainders' }, 'remainder'],
 ])('finds a question %s', (_description, overrides, query) => {

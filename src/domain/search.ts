@@ -17,12 +17,13 @@ export interface SearchResults {
   tips: Tip[];
 }
 
-/** Drops case, accents, quotation marks, emphasis and TeX commands, none of which people type reliably. */
+/** Unifies dashes, and drops case, accents, quotation marks, emphasis and TeX commands, none of which people type reliably. */
 function normalizeText(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')
-    .replace(/\\(?:[a-z]+|[()[\]])|[\u0300-\u036f'‘’"“”*{},]/g, '');
+    .replace(/[−–]/g, '-')
+    .replace(/\\(?:[a-z]+|[()[\]])?|[\u0300-\u036f'‘’"“”*{},]/g, '');
 }
 
 /** Leaves out the rationale and explanations, whose words would point to the correct choice. */

@@ -18,7 +18,7 @@ interface SessionOptions {
   randomSource: RandomSource;
 }
 
-function createChoiceOrder(
+export function createChoiceOrder(
   question: Question,
   randomSource: RandomSource,
 ): string[] {

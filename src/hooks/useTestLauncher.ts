@@ -34,15 +34,18 @@ export function useTestLauncher(stackAction: 'push' | 'replace'): TestLauncher {
     setAbandonPrompt(null);
     await saveChange(async () => {
       const session = await createSession();
-      navigation.dispatch(
-        StackActions[stackAction]('Question', { sessionId: session.id }),
-      );
+      // If the user left during the write, the action would replace another screen.
+      if (navigation.isFocused()) {
+        navigation.dispatch(
+          StackActions[stackAction]('Question', { sessionId: session.id }),
+        );
+      }
     });
     isStarting.current = false;
   }
 
   function launchTest(createSession: SessionFactory): void {
-    // The second tap of a double tap can arrive while the new test is already sliding in.
+    // The second tap of a double tap can arrive during the transition to the new test.
     if (!navigation.isFocused()) {
       return;
     }

@@ -67,3 +67,20 @@ export async function syncContentIfStale(
     }
   }
 }
+
+/** Syncs the content if the catalog lacks any of `questionIds`, and rejects if it still does. */
+export async function ensureQuestionsCached(
+  stores: ContentSyncStores,
+  questionIds: string[],
+): Promise<void> {
+  function listMissingIds(): string[] {
+    const { questionsById } = stores.contentStore.getState().catalog;
+    return questionIds.filter(id => !questionsById.has(id));
+  }
+
+  await syncContentIfStale(stores, () => listMissingIds().length > 0);
+  const missingIds = listMissingIds();
+  if (missingIds.length > 0) {
+    throw new Error(`The synced content lacks questionIds [${missingIds}]`);
+  }
+}

@@ -136,6 +136,16 @@ describe('with two devices', () => {
       });
     });
 
+    it('does not store the session while the download lacks its question', async () => {
+      jest
+        .spyOn(server.content, 'getChanges')
+        .mockReturnValue({ ...server.content.getChanges(null), questions: [] });
+
+      await device.runSync();
+
+      expect(device.progress.sessions.size).toBe(0);
+    });
+
     it('does not store the session while the download fails', async () => {
       device.apiInterceptor = failCalls('getContent');
 

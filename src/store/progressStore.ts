@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createAnswer } from '../domain/answerSubmission';
-import { createMapView } from '../domain/collections';
+import { createMapView, getById } from '../domain/collections';
 import type { Catalog } from '../domain/contentTypes';
 import type { ProgressStats, TestSession } from '../domain/progressTypes';
 import type { TestCriteria } from '../domain/questionPool';
@@ -66,11 +66,7 @@ export function createProgressStore(
   }
 
   function getSession(sessionId: string): TestSession {
-    const session = repository.sessions.get(sessionId);
-    if (!session) {
-      throw new RangeError(`sessionId ${sessionId} does not exist`);
-    }
-    return session;
+    return getById(repository.sessions, sessionId);
   }
 
   function getPlanContext(): PlanContext {

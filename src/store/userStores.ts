@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { AuthorizedClient } from '../services/api/AuthorizedClient';
 import type { Logger } from '../services/serviceDependencies';
 import type { UserRepository } from '../services/storage/UserRepository';
-import { syncContentIfStale, type ContentSyncStores } from './contentSync';
+import { ensureQuestionsCached, type ContentSyncStores } from './contentSync';
 import { createFavouritesStore, type FavouritesStore } from './favouritesStore';
 import {
   createPreferencesStore,
@@ -54,9 +54,7 @@ export function createUserStores({
     client,
     logger,
     ensureQuestionsCached: questionIds =>
-      syncContentIfStale(contentSyncStores, ({ catalog }) =>
-        questionIds.some(id => !catalog.questionsById.has(id)),
-      ),
+      ensureQuestionsCached(contentSyncStores, questionIds),
   });
   const queryClient = createQueryClient();
 

@@ -1,4 +1,4 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 const VISIBILITY_TIME_MS = 5000;
@@ -15,6 +15,10 @@ export function showToast(
   message: string,
   action?: ToastAction,
 ): void {
+  // Android's keyboard covers a toast. An info toast comes from background work, and must not interrupt typing.
+  if (kind !== 'info') {
+    Keyboard.dismiss();
+  }
   Toast.show({
     type: kind,
     text1: message,

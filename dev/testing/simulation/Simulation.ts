@@ -47,7 +47,7 @@ function isExpectedError(error: Error): boolean {
   ];
   return (
     errorClasses.some(errorClass => error instanceof errorClass) ||
-    /^sessionId .* does not exist$/.test(error.message)
+    error.message.startsWith('No record has id')
   );
 }
 

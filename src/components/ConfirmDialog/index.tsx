@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDoubleTapLock } from '../../hooks/useDoubleTapLock';
 import { GUTTER, radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { AppText } from '../AppText';
@@ -36,6 +37,7 @@ export function ConfirmDialog({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const isLocked = useDoubleTapLock();
 
   return (
     <Modal
@@ -81,6 +83,7 @@ export function ConfirmDialog({
               <Button
                 variant={isDestructive ? 'danger' : 'primary'}
                 label={confirmLabel}
+                isLocked={isLocked}
                 onPress={onConfirm}
               />
             </Columns>

@@ -1,5 +1,5 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -28,6 +28,7 @@ export function ResetPasswordScreen({
   const { control, formState, handleSubmit, setFocus } = useForm({
     defaultValues: { code: '', password: '' },
   });
+  const [isResending, setIsResending] = useState(false);
   const submitForm = handleSubmit(({ code, password }) =>
     confirmPasswordReset({
       email,
@@ -36,11 +37,13 @@ export function ResetPasswordScreen({
     }).catch(showAuthError),
   );
 
-  function resendCode(): void {
-    requestPasswordReset(email).then(
+  async function resendCode(): Promise<void> {
+    setIsResending(true);
+    await requestPasswordReset(email).then(
       () => showToast('success', t('auth.codeResent')),
       showAuthError,
     );
+    setIsResending(false);
   }
 
   return (
@@ -77,7 +80,11 @@ export function ResetPasswordScreen({
         isLoading={formState.isSubmitting}
         onPress={submitForm}
       />
-      <TextButton label={t('auth.resendCode')} onPress={resendCode} />
+      <TextButton
+        label={t('auth.resendCode')}
+        disabled={isResending}
+        onPress={resendCode}
+      />
     </AuthForm>
   );
 }

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { FakeServer } from '../../../dev/fake-api/FakeServer';
 import {
   buildCredentials,
@@ -110,6 +110,18 @@ describe('signing in', () => {
     },
   );
 
+  it('closes the keyboard, which would cover the failure toast', async () => {
+    const { credentials } = await openSignIn();
+    const dismissSpy = jest.spyOn(Keyboard, 'dismiss');
+
+    await submitCredentials('Sign in', {
+      ...credentials,
+      password: 'incorrect',
+    });
+
+    expect(dismissSpy).toHaveBeenCalled();
+  });
+
   it('hides the password until asked', async () => {
     await openSignIn();
     const passwordField = screen.getByLabelText('Password');
@@ -154,13 +166,16 @@ describe('creating an account', () => {
 });
 
 describe('resetting the password', () => {
-  /** Returns a function that reads the latest mailed code. */
   async function requestCode() {
-    const { credentials, server } = await openSignIn();
+    const { credentials, device, server } = await openSignIn();
     await fillField('Email', credentials.email);
     await pressButton('Forgot password?');
     await pressButton('Send code');
-    return () => server.readResetCode(credentials.email);
+    return {
+      device,
+      server,
+      readCode: () => server.readResetCode(credentials.email),
+    };
   }
 
   async function submitCode(code) {
@@ -170,7 +185,7 @@ describe('resetting the password', () => {
   }
 
   it('signs in with a code that is pasted with spaces', async () => {
-    const readCode = await requestCode();
+    const { readCode } = await requestCode();
 
     await submitCode(readCode().replace(/^.../, ' $& '));
 
@@ -186,11 +201,22 @@ describe('resetting the password', () => {
   });
 
   it('says that a code is wrong', async () => {
-    const readCode = await requestCode();
+    const { readCode } = await requestCode();
 
     await submitCode(readCode() === '000000' ? '111111' : '000000');
 
     expect(screen.getByText(/^That code is wrong/)).toBeOnTheScreen();
+  });
+
+  it('sends one new code on a double tap', async () => {
+    const { device, server } = await requestCode();
+    device.requests = [];
+    server.delayMs = 5000;
+
+    await pressButton('Send a new code');
+    await pressButton('Send a new code');
+
+    expect(device.listRequests('requestPasswordReset')).toHaveLength(1);
   });
 
   it('confirms that a new code was sent', async () => {

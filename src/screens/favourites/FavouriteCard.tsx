@@ -3,7 +3,9 @@ import FlagOff from 'lucide-react-native/icons/flag-off';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -41,7 +43,8 @@ function UnflagAction(): ReactElement {
 interface FavouriteCardProps {
   question: Question;
   stat: QuestionStat | undefined;
-  onUnflag: () => void;
+  /** Resolves to whether the change was saved. */
+  onUnflag: () => Promise<boolean>;
 }
 
 export function FavouriteCard({
@@ -55,17 +58,27 @@ export function FavouriteCard({
   const subject = useContentStore(state =>
     state.catalog.subjectsById.get(question.subjectId),
   );
+  const swipeableRef = useRef<SwipeableMethods>(null);
   const isSwiping = useRef(false);
+
+  async function handleSwipe(): Promise<void> {
+    const isSaved = await onUnflag();
+    if (!isSaved) {
+      swipeableRef.current?.close();
+    }
+  }
 
   return (
     <Swipeable
+      ref={swipeableRef}
       overshootRight={false}
       rightThreshold={UNFLAG_DISTANCE}
       renderRightActions={() => <UnflagAction />}
       onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
       onSwipeableClose={() => (isSwiping.current = false)}
-      onSwipeableWillOpen={onUnflag}
+      onSwipeableWillOpen={handleSwipe}
       containerStyle={styles.container}
+      childrenContainerStyle={styles.cardBackground}
     >
       <Card
         accessibilityActions={[
@@ -91,6 +104,8 @@ export function FavouriteCard({
 
 const useStyles = createThemedStyles(colors => ({
   container: { marginBottom: CARD_GAP, overflow: 'visible' },
+  // A pressed card is translucent, and the action must not show through it.
+  cardBackground: { borderRadius: radii.card, backgroundColor: colors.card },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import HapticFeedback from 'react-native-haptic-feedback';
 import { buildQuestion } from '../../../dev/testing/contentBuilders';
 import {
+  advanceClock,
   emitEvent,
   performAccessibilityAction,
   pressButton,
@@ -37,6 +38,10 @@ async function openFavourites(options) {
   });
   await pressButton('Favourites');
   return fixture;
+}
+
+function startSwipe(question) {
+  return emitEvent(getButton(question.stem), 'swipeableOpenStartDrag', 'left');
 }
 
 /** The gesture needs native measurements, so this emits the event that ends a full swipe. */
@@ -128,15 +133,23 @@ describe('unflagging', () => {
 
   it('does not open Review in the middle of a swipe', async () => {
     await openFavourites();
-    await emitEvent(
-      getButton(algebraQuestion.stem),
-      'swipeableOpenStartDrag',
-      'left',
-    );
+    await startSwipe(algebraQuestion);
 
     await pressButton(algebraQuestion.stem);
 
     expect(getHeading('Favourites')).toBeOnTheScreen();
+  });
+
+  it('closes the swipe after a failed save, so that the card opens again', async () => {
+    const { device } = await openFavourites();
+    failNextSave(device);
+    await startSwipe(algebraQuestion);
+    await swipeCard(algebraQuestion);
+    await advanceClock(2000);
+
+    await pressButton(algebraQuestion.stem);
+
+    expect(getHeading('Review')).toBeOnTheScreen();
   });
 
   it('keeps the card after a failed save', async () => {

@@ -47,14 +47,16 @@ export function FavouritesScreen({
     }),
   );
 
-  async function unflagQuestion(questionId: string): Promise<void> {
+  async function unflagQuestion(questionId: string): Promise<boolean> {
     playHaptic('selection');
-    if (await saveChange(() => setFavourite(questionId, false))) {
+    const isSaved = await saveChange(() => setFavourite(questionId, false));
+    if (isSaved) {
       showToast('success', t('favourites.removed'), {
         label: t('favourites.undo'),
         onPress: () => saveChange(() => setFavourite(questionId, true)),
       });
     }
+    return isSaved;
   }
 
   return (

@@ -66,6 +66,16 @@ describe('before the history is restored', () => {
     expect(getHeading('Connect to restore your progress')).toBeOnTheScreen();
     expect(getButton('New test')).toBeEnabled();
   });
+
+  it('offers to resume a test that was left', async () => {
+    await renderApp(await setUpDeviceWithFailingRequest('getProgress'));
+    await pressButton('New test');
+    await pressButton('Start');
+
+    await pressButton('Leave test');
+
+    expect(getButton('Resume test')).toBeOnTheScreen();
+  });
 });
 
 it('shows the empty state for a new account', async () => {
@@ -101,11 +111,16 @@ describe('with answers', () => {
     expect(screen.getByLabelText('Seen 3 of 5')).toBeOnTheScreen();
   });
 
-  it('shows a bar for each subject, and the content date', async () => {
+  it('shows a bar for each subject', async () => {
     await openHome({ questions, sessions });
 
     expect(getButton('Algebra')).toHaveTextContent(/75%/);
     expect(getButton('Reading')).toHaveTextContent(/Not started/);
+  });
+
+  it('shows the date of the last content update', async () => {
+    await openHome({ questions, sessions });
+
     expect(screen.getByText(/updated \d Jan$/i)).toBeOnTheScreen();
   });
 

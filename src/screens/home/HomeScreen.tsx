@@ -10,11 +10,14 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { TabHeader } from '../../components/TabHeader';
 import {
   countSeenQuestions,
-  listMostMissedQuestions,
+  listMissedQuestions,
 } from '../../domain/questionInsights';
-import { findResumableSession } from '../../domain/testSession';
 import { useFocusedProgress } from '../../hooks/useFocusedProgress';
-import { useContentStore, useFavouritesStore } from '../../hooks/useStores';
+import {
+  useContentStore,
+  useFavouritesStore,
+  useSyncStore,
+} from '../../hooks/useStores';
 import { GettingStartedCard } from './GettingStartedCard';
 import { OverviewCard } from './OverviewCard';
 import { ResumeTestRow } from './ResumeTestRow';
@@ -24,7 +27,7 @@ import { SubjectsCard } from './SubjectsCard';
 
 function Dashboard(): ReactElement {
   const { t } = useTranslation();
-  const { sessions, stats } = useFocusedProgress();
+  const { stats } = useFocusedProgress();
   const catalog = useContentStore(state => state.catalog);
   const favouriteCount = useFavouritesStore(state => state.favouriteIds.size);
   const seenCount = useMemo(
@@ -32,10 +35,9 @@ function Dashboard(): ReactElement {
     [catalog, stats],
   );
   const missedCount = useMemo(
-    () => listMostMissedQuestions(catalog, stats).length,
+    () => listMissedQuestions(catalog, stats).length,
     [catalog, stats],
   );
-  const resumableSession = findResumableSession(sessions);
   const questionCount = catalog.activeQuestions.length;
   const hasAnswers = stats.overall.answered > 0;
 
@@ -56,7 +58,7 @@ function Dashboard(): ReactElement {
           <NewTestButton />
         </EmptyState>
       )}
-      {resumableSession && <ResumeTestRow session={resumableSession} />}
+      <ResumeTestRow />
       <StudyPlanRow stats={stats} />
       <Shortcuts favouriteCount={favouriteCount} missedCount={missedCount} />
       {hasAnswers ? <SubjectsCard stats={stats} /> : <GettingStartedCard />}
@@ -67,6 +69,7 @@ function Dashboard(): ReactElement {
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
+  const isRestored = useSyncStore(state => state.isRestored);
   return (
     <Screen>
       <TabHeader title={t('common.appName')} leading={<Logo size={34} />} />
@@ -74,6 +77,7 @@ export function HomeScreen(): ReactElement {
         <ProgressGate>
           <Dashboard />
         </ProgressGate>
+        {!isRestored && <ResumeTestRow />}
       </ScreenScrollView>
     </Screen>
   );

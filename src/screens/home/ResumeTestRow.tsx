@@ -4,17 +4,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
-import type { TestSession } from '../../domain/progressTypes';
-import { getCurrentIndex } from '../../domain/testSession';
+import {
+  findResumableSession,
+  getCurrentIndex,
+} from '../../domain/testSession';
+import { useFocusedProgress } from '../../hooks/useFocusedProgress';
 import { formatTestKind, joinDetails } from '../../utils/formatting';
 
-export function ResumeTestRow({
-  session,
-}: {
-  session: TestSession;
-}): ReactElement {
+export function ResumeTestRow(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const session = findResumableSession(useFocusedProgress().sessions);
+  if (!session) {
+    return null;
+  }
+
   const progress = t('question.progress', {
     current: getCurrentIndex(session) + 1,
     total: session.items.length,

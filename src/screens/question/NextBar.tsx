@@ -1,11 +1,9 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../components/ActionBar';
 import { Button } from '../../components/Button';
-
-/** Next replaces Submit in the same position, so it ignores the second tap of a double tap. */
-const DOUBLE_TAP_INTERVAL_MS = 350;
+import { useDoubleTapLock } from '../../hooks/useDoubleTapLock';
 
 export function NextBar({
   isLastQuestion,
@@ -15,15 +13,7 @@ export function NextBar({
   onNext: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const [isLocked, setIsLocked] = useState(true);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(
-      () => setIsLocked(false),
-      DOUBLE_TAP_INTERVAL_MS,
-    );
-    return () => clearTimeout(timeoutId);
-  }, []);
+  const isLocked = useDoubleTapLock();
 
   return (
     <ActionBar>

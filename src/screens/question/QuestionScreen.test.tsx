@@ -125,6 +125,17 @@ describe('after Submit', () => {
     expect(screen.queryByRole('radio', { checked: true })).toBeNull();
   });
 
+  it('announces the next question', async () => {
+    await openTest(buildQuestions(2));
+    await submitChoice('Choice a');
+
+    await pressNext();
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Question 2 of 2',
+    );
+  });
+
   it('leads from the last question to Results', async () => {
     await openTest([buildQuestion()]);
     await submitChoice('Choice a');

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { MissingContentScreen } from '../../components/MissingContentScreen';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { Screen } from '../../components/Screen';
+import { getById } from '../../domain/collections';
 import { getCurrentIndex } from '../../domain/testSession';
 import { useOpenSession } from '../../hooks/useOpenSession';
 import { useContentStore } from '../../hooks/useStores';
@@ -12,37 +14,42 @@ export function QuestionScreen({
   navigation,
   route,
 }: ScreenProps<'Question'>): ReactElement {
+  const { t } = useTranslation();
   const { sessionId } = route.params;
   const session = useOpenSession(sessionId);
   const [position, setPosition] = useState(() =>
     session ? getCurrentIndex(session) : 0,
   );
   const item = session?.items[position];
-  const question = useContentStore(
-    state => item && state.catalog.questionsById.get(item.questionId),
-  );
+  const questionsById = useContentStore(state => state.catalog.questionsById);
 
   if (!session || !item) {
     return <Screen isPlain />;
   }
-  if (!question) {
-    return <MissingContentScreen />;
+
+  const itemCount = session.items.length;
+  const isLastQuestion = position === itemCount - 1;
+
+  function showQuestion(nextPosition: number): void {
+    setPosition(nextPosition);
+    AccessibilityInfo.announceForAccessibility(
+      t('question.progress', { current: nextPosition + 1, total: itemCount }),
+    );
   }
 
-  const isLastQuestion = position === session.items.length - 1;
   return (
     <Screen isPlain>
-      <QuestionHeader item={item} itemCount={session.items.length} />
+      <QuestionHeader item={item} itemCount={itemCount} />
       <QuestionPage
         key={position}
         sessionId={sessionId}
         item={item}
-        question={question}
+        question={getById(questionsById, item.questionId)}
         isLastQuestion={isLastQuestion}
         onNext={() =>
           isLastQuestion
             ? navigation.replace('Results', { sessionId })
-            : setPosition(position + 1)
+            : showQuestion(position + 1)
         }
       />
     </Screen>

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ListRow } from '../../components/ListRow';
 import { QuestionRow } from '../../components/QuestionRow';
 import { SelectionMark } from '../../components/SelectionMark';
+import { getById } from '../../domain/collections';
 import type { TestItem } from '../../domain/progressTypes';
 import { useContentStore } from '../../hooks/useStores';
 import { formatDuration } from '../../utils/formatting';
@@ -22,22 +21,10 @@ export const ResultRow = memo(function ResultRowContent({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const catalog = useContentStore(state => state.catalog);
-  const question = catalog.questionsById.get(questionId);
+  const question = getById(catalog.questionsById, questionId);
   const outcome = answer?.correct ? 'correct' : 'incorrect';
   const durationMs = answer?.durationMs ?? null;
-  const openReview = (): void =>
-    navigation.navigate('Review', { questionId, sessionId });
 
-  if (!question) {
-    return (
-      <ListRow
-        icon={CloudDownload}
-        title={t('results.notDownloaded')}
-        subtitle={t(`question.outcomes.${outcome}`)}
-        onPress={openReview}
-      />
-    );
-  }
   return (
     <QuestionRow
       question={question}
@@ -52,7 +39,7 @@ export const ResultRow = memo(function ResultRowContent({
           <SelectionMark shape="circle" state={outcome} />
         </View>
       }
-      onPress={openReview}
+      onPress={() => navigation.navigate('Review', { questionId, sessionId })}
     />
   );
 });

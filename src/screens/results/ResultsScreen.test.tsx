@@ -8,10 +8,12 @@ import {
   navigateBack,
   pressButton,
   pressControl,
+  waitForDoubleTapLock,
 } from '../../../dev/testing/screenActions';
 import {
   buildAnsweredSession,
   openHome,
+  openTest,
   pressNext,
   publishContent,
   submitChoice,
@@ -50,6 +52,7 @@ async function openPastTests(session, options) {
 async function openResults(session, options) {
   const fixture = await openPastTests(session, options);
   await pressButton(/^\d+%$/);
+  await waitForDoubleTapLock();
   return fixture;
 }
 
@@ -138,6 +141,16 @@ describe('the item list', () => {
 });
 
 describe('retakes', () => {
+  it('starts none on a double tap on See results', async () => {
+    await openTest([missedQuestion]);
+    await submitChoice('Choice b');
+
+    await pressNext();
+    await pressButton('Retake missed');
+
+    expect(getHeading('Results')).toBeOnTheScreen();
+  });
+
   it('has every question after Retake all', async () => {
     await openResults(mixedSession);
 

@@ -6,7 +6,8 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
 import type { TestSession } from '../../domain/progressTypes';
-import { getRetakeQuestions } from '../../domain/retake';
+import { getRetakeQuestions, type RetakeScope } from '../../domain/retake';
+import { useDoubleTapLock } from '../../hooks/useDoubleTapLock';
 import { useContentStore, useProgressStore } from '../../hooks/useStores';
 import { useTestLauncher } from '../../hooks/useTestLauncher';
 
@@ -21,10 +22,11 @@ export function RetakeBar({
   const catalog = useContentStore(state => state.catalog);
   const startRetake = useProgressStore(state => state.startRetake);
   const { launchTest, abandonPrompt } = useTestLauncher('replace');
+  const isLocked = useDoubleTapLock();
   const { retiredCount } = getRetakeQuestions(session, 'all', catalog);
 
   function renderButton(
-    kind: 'all' | 'missed',
+    kind: RetakeScope,
     variant: 'primary' | 'secondary',
   ): ReactElement {
     return (
@@ -34,6 +36,7 @@ export function RetakeBar({
         isDisabled={
           getRetakeQuestions(session, kind, catalog).questions.length === 0
         }
+        isLocked={isLocked}
         onPress={() => launchTest(() => startRetake(session.id, kind))}
       />
     );

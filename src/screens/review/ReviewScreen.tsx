@@ -6,36 +6,35 @@ import { Button } from '../../components/Button';
 import { Callout } from '../../components/Callout';
 import { ExplanationCard } from '../../components/ExplanationCard';
 import { FlagButton } from '../../components/FlagButton';
-import { MissingContentScreen } from '../../components/MissingContentScreen';
 import { QuestionContent } from '../../components/QuestionContent';
 import { QuestionLayout } from '../../components/QuestionLayout';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
-import type { Question } from '../../domain/contentTypes';
-import type { TestItem } from '../../domain/progressTypes';
-import { shuffleValues } from '../../domain/shuffle';
+import { getById } from '../../domain/collections';
+import { createChoiceOrder } from '../../domain/sessionCreation';
 import { findLatestAnsweredItem } from '../../domain/testSession';
 import { useContentStore, useProgressStore } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/routes';
 import { createRandomSource } from '../../services/randomSource';
 
 /** An unanswered question, such as one flagged before Submit, hides its answer until the user asks. */
-function ReviewedQuestion({
-  question,
-  item,
-}: {
-  question: Question;
-  item: TestItem | undefined;
-}): ReactElement {
+export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactElement {
   const { t } = useTranslation();
+  const { questionId, sessionId } = route.params;
+  const question = useContentStore(state =>
+    getById(state.catalog.questionsById, questionId),
+  );
+  const item = useProgressStore(({ sessions }) =>
+    sessionId === undefined
+      ? findLatestAnsweredItem(sessions, questionId)
+      : sessions
+          .get(sessionId)
+          ?.items.find(sessionItem => sessionItem.questionId === questionId),
+  );
   const [isRevealed, setIsRevealed] = useState(false);
   const [choiceOrder] = useState(
     () =>
-      item?.choiceOrder ??
-      shuffleValues(
-        question.choices.map(choice => choice.id),
-        createRandomSource(),
-      ),
+      item?.choiceOrder ?? createChoiceOrder(question, createRandomSource()),
   );
   const answer = item?.answer ?? null;
   const isGraded = answer !== null || isRevealed;
@@ -67,24 +66,5 @@ function ReviewedQuestion({
         </ActionBar>
       )}
     </Screen>
-  );
-}
-
-export function ReviewScreen({ route }: ScreenProps<'Review'>): ReactElement {
-  const { questionId, sessionId } = route.params;
-  const question = useContentStore(state =>
-    state.catalog.questionsById.get(questionId),
-  );
-  const item = useProgressStore(({ sessions }) =>
-    sessionId === undefined
-      ? findLatestAnsweredItem(sessions, questionId)
-      : sessions
-          .get(sessionId)
-          ?.items.find(sessionItem => sessionItem.questionId === questionId),
-  );
-  return question ? (
-    <ReviewedQuestion question={question} item={item} />
-  ) : (
-    <MissingContentScreen />
   );
 }

@@ -11,6 +11,7 @@ import {
   pressButton,
   pressControl,
   pressDialogButton,
+  waitForDoubleTapLock,
 } from '../../../dev/testing/screenActions';
 import {
   buildAnsweredSession,
@@ -147,8 +148,18 @@ describe('resetting the history', () => {
   async function openResetDialog() {
     const fixture = await openSettings();
     await pressButton('Reset my history');
+    await waitForDoubleTapLock();
     return fixture;
   }
+
+  it('is not confirmed by the second tap of a double tap', async () => {
+    await openSettings();
+
+    await pressButton('Reset my history');
+    await pressButton('Reset');
+
+    expect(screen.getByText(/deletes your 2 answers/)).toBeOnTheScreen();
+  });
 
   it('deletes the answers and keeps the favourites by default', async () => {
     await openResetDialog();
@@ -197,6 +208,7 @@ describe('deleting the account', () => {
     const { server } = await openSettings();
     await pressButton('Delete account');
 
+    await waitForDoubleTapLock();
     await pressButton('Delete');
 
     expect(getButton('Create account')).toBeOnTheScreen();

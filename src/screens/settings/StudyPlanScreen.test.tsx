@@ -7,6 +7,7 @@ import {
   navigateBack,
   pressButton,
   pressControl,
+  waitForDoubleTapLock,
 } from '../../../dev/testing/screenActions';
 import {
   buildAnsweredSession,
@@ -115,6 +116,7 @@ describe('navigating back with an unsaved goal', () => {
     await openStudyPlan();
     await pressControl('radio', '35');
     await navigateBack();
+    await waitForDoubleTapLock();
   }
 
   it('keeps the goal after Cancel', async () => {

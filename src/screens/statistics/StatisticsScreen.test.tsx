@@ -158,6 +158,16 @@ describe('the rank', () => {
     expect(screen.getByText('100th percentile')).toBeOnTheScreen();
   });
 
+  it('loads when the device reconnects', async () => {
+    const device = await openUncachedRank(failCalls('getRank'));
+    await setOffline(device, true);
+    device.apiInterceptor = passThrough;
+
+    await setOffline(device, false);
+
+    expect(screen.getByText('100th percentile')).toBeOnTheScreen();
+  });
+
   it('shows the cached percentile with its date while offline', async () => {
     const { device } = await openHome(buildHistory(50));
     await setOffline(device, true);

@@ -8,6 +8,7 @@ import {
   navigateBack,
   pressButton,
   pressControl,
+  pressDialogButton,
 } from '../../../dev/testing/screenActions';
 import {
   failNextSave,
@@ -148,6 +149,19 @@ it('starts one test on a double tap', async () => {
   expect(device.listRequests('putSession')).toHaveLength(1);
 });
 
+it('keeps Home when the user goes back while the test is being saved', async () => {
+  const { device } = await openTestSetup();
+  const { interceptor, release } = deferResults('setMany');
+  device.storageInterceptor = interceptor;
+
+  await pressButton('Start');
+  await navigateBack();
+  release();
+  await flushUpdates();
+
+  expect(getButton('Resume test')).toBeOnTheScreen();
+});
+
 describe('with a test in progress', () => {
   async function openAbandonDialog() {
     const items = [buildItem(questions[0], {}), buildItem(questions[1])];
@@ -158,7 +172,7 @@ describe('with a test in progress', () => {
   it('starts the new test after Abandon', async () => {
     await openAbandonDialog();
 
-    await pressButton('Abandon');
+    await pressDialogButton('Abandon your current test?', 'Abandon');
 
     expect(screen.getByLabelText('Question 1 of 20')).toBeOnTheScreen();
   });

@@ -1,9 +1,8 @@
 import { type ReactElement, useMemo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MissingContentScreen } from '../../components/MissingContentScreen';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
-import type { Tip } from '../../domain/contentTypes';
+import { getById } from '../../domain/collections';
 import { useDependencies } from '../../hooks/useDependencies';
 import { useFontScale } from '../../hooks/useFontScale';
 import { useContentStore } from '../../hooks/useStores';
@@ -12,11 +11,10 @@ import { buildArticleHtml } from '../../services/article/buildArticleHtml';
 import { useTheme } from '../../theme/theme';
 import { formatReadingTime } from '../../utils/formatting';
 
-function TipArticle({
-  tip: { title, category, body },
-}: {
-  tip: Tip;
-}): ReactElement {
+export function TipScreen({ route }: ScreenProps<'Tip'>): ReactElement {
+  const { title, category, body } = useContentStore(state =>
+    getById(state.catalog.tipsById, route.params.tipId),
+  );
   const { HtmlView } = useDependencies();
   const theme = useTheme();
   const fontScale = useFontScale();
@@ -36,11 +34,4 @@ function TipArticle({
       <HtmlView html={html} title={title} />
     </Screen>
   );
-}
-
-export function TipScreen({ route }: ScreenProps<'Tip'>): ReactElement {
-  const tip = useContentStore(state =>
-    state.catalog.tipsById.get(route.params.tipId),
-  );
-  return tip ? <TipArticle tip={tip} /> : <MissingContentScreen />;
 }

@@ -6,6 +6,6 @@ export interface SyncContext {
   repository: UserRepository;
   client: AuthorizedClient;
   logger: Logger;
-  /** Syncs the content if the catalog lacks any of `questionIds`. */
+  /** Resolves only when the catalog has all of `questionIds`. */
   ensureQuestionsCached: (questionIds: string[]) => Promise<void>;
 }
