@@ -15,6 +15,24 @@ import { formatNumber } from '../../utils/formatting';
 const PLOT_HEIGHT = 230;
 /** The share of the value range left free above and below the lines, for the value labels. */
 const RANGE_PADDING_RATIO = 0.15;
+/** Insets the plot so that the first point's label is not clipped. The library adds its own gap. */
+const Y_AXIS_WIDTH = 1;
+
+/** False where a line runs above the point: below another series, or at a single series' local minimum. */
+function isLabelAbove(
+  { series }: Chart,
+  dataIndex: number,
+  value: number,
+): boolean {
+  if (series.length > 1) {
+    return series.every(({ values }) => Number(values[dataIndex]) <= value);
+  }
+  return series
+    .flatMap(({ values }) => [values[dataIndex - 1], values[dataIndex + 1]])
+    .some(
+      adjacentValue => adjacentValue !== undefined && adjacentValue <= value,
+    );
+}
 
 export function LinePlot({ chart }: { chart: Chart }): ReactElement {
   const { colors } = useTheme();
@@ -45,13 +63,10 @@ export function LinePlot({ chart }: { chart: Chart }): ReactElement {
     dataIndex,
     seriesKey,
   }: LineChartDotRenderProps): ReactElement {
-    const isHighest = chart.series.every(
-      series => Number(series.values[dataIndex]) <= Number(value),
-    );
     const label = formatNumber(Number(value));
     const labelProps = {
       x,
-      y: isHighest ? y - 9 : y + 18,
+      y: isLabelAbove(chart, dataIndex, Number(value)) ? y - 9 : y + 18,
       ...semiBoldFace,
       fontSize: 12,
       textAnchor: 'middle',
@@ -93,6 +108,7 @@ export function LinePlot({ chart }: { chart: Chart }): ReactElement {
           yDomain={[minValue - padding, maxValue + padding]}
           // Every point has its own label, so the axis needs none.
           formatYLabel={() => ''}
+          yAxisLabelWidth={Y_AXIS_WIDTH}
           renderDot={renderLabelledDot}
         />
       )}

@@ -9,27 +9,44 @@ import { createThemedStyles } from '../../theme/theme';
 import { typography } from '../../theme/typography';
 import { Paragraph } from './Paragraph';
 
-const CHARACTER_WIDTH_EM = 0.58;
-const CELL_PADDING = 7;
+/** Source Serif's approximate advance widths. The first matching pattern applies. */
+const CHARACTER_WIDTHS = [
+  { pattern: /[mwMW%]/, widthEm: 0.95 },
+  { pattern: /[A-Z]/, widthEm: 0.73 },
+  { pattern: /[il.,]/, widthEm: 0.36 },
+];
+const DEFAULT_CHARACTER_WIDTH_EM = 0.58;
+const MIN_COLUMN_WIDTH_EM = 2;
+const HORIZONTAL_PADDING = 5;
 
-function getLongestWordLength(cells: Span[][]): number {
+function estimateCharacterWidthEm(character: string): number {
+  const match = CHARACTER_WIDTHS.find(({ pattern }) => pattern.test(character));
+  return match?.widthEm ?? DEFAULT_CHARACTER_WIDTH_EM;
+}
+
+function estimateWordWidthEm(word: Span[]): number {
+  return [...getWrittenText(word)]
+    .map(estimateCharacterWidthEm)
+    .reduce((total, widthEm) => total + widthEm, 0);
+}
+
+function estimateColumnWidthEm(cells: Span[][]): number {
   return Math.max(
-    3,
-    ...cells.flatMap(splitIntoWords).map(word => getWrittenText(word).length),
+    MIN_COLUMN_WIDTH_EM,
+    ...cells.flatMap(splitIntoWords).map(estimateWordWidthEm),
   );
 }
 
 /** The first row is the header. Columns fill the width, and scroll rather than break a word. */
 export function Table({ rows }: { rows: Span[][][] }): ReactElement {
   const styles = useStyles();
-  const characterWidth =
-    CHARACTER_WIDTH_EM * typography.tableCell.fontSize * useFontScale();
+  const fontSize = typography.tableCell.fontSize * useFontScale();
   const [header = []] = rows;
   const columnWidths = header.map(
     (_cell, columnIndex) =>
-      getLongestWordLength(rows.map(row => row[columnIndex] ?? [])) *
-        characterWidth +
-      2 * CELL_PADDING,
+      estimateColumnWidthEm(rows.map(row => row[columnIndex] ?? [])) *
+        fontSize +
+      2 * HORIZONTAL_PADDING,
   );
 
   return (
@@ -79,8 +96,13 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.card,
   },
   table: { flexGrow: 1 },
-  row: { flexDirection: 'row', paddingHorizontal: 3 },
+  row: { flexDirection: 'row', paddingHorizontal: HORIZONTAL_PADDING },
   headerRow: { backgroundColor: colors.accentSoft },
   bodyRow: { borderTopWidth: 1, borderColor: colors.border },
-  cell: { flexGrow: 1, justifyContent: 'center', padding: CELL_PADDING },
+  cell: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: HORIZONTAL_PADDING,
+    paddingVertical: 7,
+  },
 }));
