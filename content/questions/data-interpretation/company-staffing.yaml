@@ -3,7 +3,7 @@ topic: Charts with tables
 passage:
   id: data-interpretation-company-staffing
   text: |
-    The chart shows the number of employees at a company at the end of five years, and the table shows its recruiting. The number of employees changed only when people were hired or left, and no one who left returned.
+    The chart shows the number of employees at a company at the end of each of five years, and the table shows its recruiting. The number of employees changed only when people were hired or left, and no one who left returned.
 
     | Year | Applicants | People hired |
     | --- | --- | --- |

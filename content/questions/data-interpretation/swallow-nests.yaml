@@ -5,7 +5,7 @@ passage:
   text: |
     A biologist monitored 50 swallow nests for one season. The table groups the nests by the number of eggs laid in them.
 
-    | Eggs per nest | Number of nests | Total eggs hatched |
+    | Eggs per nest | Nests | Total eggs hatched |
     | --- | --- | --- |
     | 2 | 6 | 9 |
     | 3 | 10 | 24 |
