@@ -13,6 +13,8 @@ import type { TextAppearance } from './TextSpans';
 const BASELINE_OFFSET_EM = 0.35;
 /** Inline math wider than this may exceed its line on a small phone, so it can scroll. */
 const MAX_STATIC_WIDTH = 100;
+/** Space inside the Svg, so that pixel rounding cannot clip an outermost stroke such as the bar of ≤. */
+const VERTICAL_PADDING = 1;
 
 interface MathExpressionProps extends TextAppearance {
   tex: string;
@@ -39,10 +41,11 @@ export function MathExpression({
   }
 
   const width = math.widthEm * fontSize;
-  const height = math.heightEm * fontSize;
-  const extentBelowMiddle = (math.depthEm + BASELINE_OFFSET_EM) * fontSize;
+  const height = math.heightEm * fontSize + 2 * VERTICAL_PADDING;
+  const extentBelowMiddle =
+    (math.depthEm + BASELINE_OFFSET_EM) * fontSize + VERTICAL_PADDING;
   const extentAboveMiddle = height - extentBelowMiddle;
-  const halfHeight = Math.max(extentAboveMiddle, extentBelowMiddle) + 1;
+  const halfHeight = Math.max(extentAboveMiddle, extentBelowMiddle);
 
   const drawing = (
     <View
