@@ -1,14 +1,14 @@
-export interface SubjectSupply {
+interface SubjectPool {
   weight: number;
   availableCount: number;
 }
 
-type Allocation<Supply> = Supply & { allocatedCount: number };
+type Allocation<Pool> = Pool & { allocatedCount: number };
 
 /** Subjects without a question rank first, then those with the highest Sainte-Laguë quotient. */
 function comparePriority(
-  left: Allocation<SubjectSupply>,
-  right: Allocation<SubjectSupply>,
+  left: Allocation<SubjectPool>,
+  right: Allocation<SubjectPool>,
 ): number {
   return (
     Number(left.allocatedCount > 0) - Number(right.allocatedCount > 0) ||
@@ -18,24 +18,24 @@ function comparePriority(
 }
 
 /** Splits `count` in proportion to weight, with at least one each while `count` allows. */
-export function splitQuestionCount<Supply extends SubjectSupply>(
-  supplies: readonly Supply[],
+export function splitQuestionCount<Pool extends SubjectPool>(
+  pools: readonly Pool[],
   count: number,
-): Allocation<Supply>[] {
-  const allocations = supplies.map(supply => ({
-    ...supply,
+): Allocation<Pool>[] {
+  const allocations = pools.map(pool => ({
+    ...pool,
     allocatedCount: 0,
   }));
   for (let total = 0; total < count; total += 1) {
-    const [recipient] = allocations
+    const [nextAllocation] = allocations
       .filter(
         ({ allocatedCount, availableCount }) => allocatedCount < availableCount,
       )
       .sort(comparePriority);
-    if (!recipient) {
+    if (!nextAllocation) {
       break;
     }
-    recipient.allocatedCount += 1;
+    nextAllocation.allocatedCount += 1;
   }
   return allocations;
 }

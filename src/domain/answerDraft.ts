@@ -1,8 +1,9 @@
 import { toggleChoice } from './choiceSelection';
+import { toggleItem } from './collections';
 import type { Question } from './contentTypes';
 
 /** An answer before Submit. No choice is both picked and struck out. */
-export interface AnswerDraft {
+interface AnswerDraft {
   pickedChoiceIds: string[];
   struckOutChoiceIds: string[];
 }
@@ -33,8 +34,6 @@ export function toggleStrikeOut(
 ): AnswerDraft {
   return {
     pickedChoiceIds: removeId(pickedChoiceIds, choiceId),
-    struckOutChoiceIds: struckOutChoiceIds.includes(choiceId)
-      ? removeId(struckOutChoiceIds, choiceId)
-      : [...struckOutChoiceIds, choiceId],
+    struckOutChoiceIds: toggleItem(struckOutChoiceIds, choiceId),
   };
 }

@@ -2,7 +2,7 @@ import type { Question } from './contentTypes';
 import { gradeAnswer } from './grading';
 
 /** A partly correct answer is described as such, but scores as incorrect. */
-export type AnswerOutcome = 'correct' | 'partlyCorrect' | 'incorrect';
+type AnswerOutcome = 'correct' | 'partlyCorrect' | 'incorrect';
 
 export function getAnswerOutcome(
   question: Question,

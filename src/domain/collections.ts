@@ -39,6 +39,13 @@ export function groupByKey<T, Key>(
   return groups;
 }
 
+/** Returns `items` without `item` if it is present, and with it otherwise. */
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item)
+    ? items.filter(other => other !== item)
+    : [...items, item];
+}
+
 export function splitIntoBatches<T>(
   values: readonly T[],
   batchSize: number,

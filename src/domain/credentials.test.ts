@@ -24,7 +24,7 @@ it.each([
   [128, true],
   [129, false],
 ])(
-  'judges a password of %i characters as valid: %s',
+  'validates a password of %i characters as %s',
   (length, expectedValidity) => {
     expect(isValidNewPassword('x'.repeat(length))).toBe(expectedValidity);
   },

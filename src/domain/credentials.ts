@@ -5,7 +5,7 @@ import {
   RESET_CODE_LENGTH,
 } from './limits';
 
-/** Catches typing mistakes before a request. The server has the final say. */
+/** A syntax check before a request. The server's validation is authoritative. */
 export function isValidEmail(email: string): boolean {
   const address = email.trim();
   return (

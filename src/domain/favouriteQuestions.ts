@@ -1,6 +1,6 @@
 import type { Catalog, Question, Subject } from './contentTypes';
 
-export interface SubjectQuestions {
+interface SubjectQuestions {
   subject: Subject;
   questions: Question[];
 }

@@ -1,4 +1,4 @@
-export interface FavouriteChange {
+interface FavouriteChange {
   questionId: string;
   favourite: boolean;
 }

@@ -16,7 +16,7 @@ import {
 } from './questionOrder';
 import { shuffleValues, type RandomSource } from './shuffle';
 
-export interface SelectionOptions {
+interface SelectionOptions {
   mode: OrderMode;
   count: number;
   stats: ProgressStats;
@@ -29,7 +29,7 @@ function selectAdaptiveMix(
   stats: ProgressStats,
 ): Question[] {
   const questionsBySubject = groupByKey(pool, question => question.subjectId);
-  const supplies = [...questionsBySubject].map(([subjectId, questions]) => {
+  const subjectPools = [...questionsBySubject].map(([subjectId, questions]) => {
     const mastery =
       stats.subjectStats.get(subjectId)?.mastery ?? INITIAL_MASTERY;
     return {
@@ -39,7 +39,7 @@ function selectAdaptiveMix(
       availableCount: questions.length,
     };
   });
-  return splitQuestionCount(supplies, count).flatMap(
+  return splitQuestionCount(subjectPools, count).flatMap(
     ({ questions, allocatedCount, targetDifficulty }) =>
       takeSmallest(
         questions,

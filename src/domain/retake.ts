@@ -4,7 +4,7 @@ import type { RetakeKind, TestSession } from './progressTypes';
 
 export type RetakeScope = Exclude<RetakeKind, 'none'>;
 
-export interface RetakeQuestions {
+interface RetakeQuestions {
   questions: Question[];
   /** The number of questions left out because they are no longer active. */
   retiredCount: number;

@@ -5,6 +5,8 @@ interface SearchEntry<Item> {
   /** The text that the result row shows. Matches here rank first. */
   primaryText: string;
   secondaryText: string;
+  /** One string that all questions on the passage share. */
+  passageText?: string;
 }
 
 export interface SearchIndex {
@@ -12,7 +14,7 @@ export interface SearchIndex {
   tips: SearchEntry<Tip>[];
 }
 
-export interface SearchResults {
+interface SearchResults {
   questions: Question[];
   tips: Tip[];
 }
@@ -30,26 +32,30 @@ function normalizeText(text: string): string {
 function indexQuestion(
   question: Question,
   catalog: Catalog,
+  passageTextsById: ReadonlyMap<string | null, string>,
 ): SearchEntry<Question> {
   const secondaryParts = [
     catalog.subjectsById.get(question.subjectId)?.name,
     question.topic,
     question.comparison?.quantityA,
     question.comparison?.quantityB,
-    question.passageId && catalog.passagesById.get(question.passageId)?.text,
     ...question.choices.map(choice => choice.text),
   ];
   return {
     item: question,
     primaryText: normalizeText(question.stem),
     secondaryText: normalizeText(secondaryParts.join(' ')),
+    passageText: passageTextsById.get(question.passageId),
   };
 }
 
 export function buildSearchIndex(catalog: Catalog): SearchIndex {
+  const passageTextsById = new Map(
+    [...catalog.passagesById].map(([id, { text }]) => [id, normalizeText(text)]),
+  );
   return {
     questions: catalog.activeQuestions.map(question =>
-      indexQuestion(question, catalog),
+      indexQuestion(question, catalog, passageTextsById),
     ),
     tips: catalog.activeTips.map(tip => ({
       item: tip,
@@ -67,14 +73,14 @@ function findMatches<Item>(
   const phraseMatches: Item[] = [];
   const primaryMatches: Item[] = [];
   const secondaryMatches: Item[] = [];
-  for (const { item, primaryText, secondaryText } of entries) {
+  for (const { item, primaryText, secondaryText, passageText } of entries) {
     if (primaryText.includes(phrase)) {
       phraseMatches.push(item);
     } else if (terms.every(term => primaryText.includes(term))) {
       primaryMatches.push(item);
     } else if (
       terms.every(
-        term => primaryText.includes(term) || secondaryText.includes(term),
+        term => primaryText.includes(term) || secondaryText.includes(term) || passageText?.includes(term),
       )
     ) {
       secondaryMatches.push(item);

@@ -4,7 +4,7 @@ import type { Catalog } from './contentTypes';
 import type { Tally, TestItem, TestSession } from './progressTypes';
 import type { SubjectTally } from './subjectInsights';
 
-export interface SessionSummary {
+interface SessionSummary {
   overall: Tally;
   /** In the subjects' display order. */
   subjectTallies: SubjectTally[];

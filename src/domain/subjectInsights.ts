@@ -12,12 +12,12 @@ export interface SubjectTally {
   tally: Tally;
 }
 
-export interface QuestionGroupSummary {
+interface QuestionGroupSummary {
   questionCount: number;
   tally: Tally;
 }
 
-export interface SubjectSummary {
+interface SubjectSummary {
   /** In alphabetical order. */
   topics: (QuestionGroupSummary & { topic: string })[];
   /** From easy to hard, without the bands that have no question. */

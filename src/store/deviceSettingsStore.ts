@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LocalDatabase } from '../services/storage/LocalDatabase';
 
-export type Appearance = 'system' | 'light' | 'dark';
+type Appearance = 'system' | 'light' | 'dark';
 
 export interface DeviceSettings {
   appearance: Appearance;

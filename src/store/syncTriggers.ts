@@ -32,12 +32,12 @@ export function startSyncTriggers(
   let isInForeground = true;
   let unsubscribeFromUpdates: Unsubscribe | undefined;
 
-  function watchContentSync(contentSync: Promise<void>): void {
+  function logContentSyncFailure(contentSync: Promise<void>): void {
     logUnexpectedFailure(contentSync, 'Content sync', logger);
   }
 
   function handleContentVersion(serverVersion: number): void {
-    watchContentSync(
+    logContentSyncFailure(
       syncContentIfStale(
         targets,
         content => content.contentVersion !== serverVersion,
@@ -54,7 +54,7 @@ export function startSyncTriggers(
   }
 
   function syncAll({ notifyOnFailure = false } = {}): void {
-    watchContentSync(syncContent(targets, { notifyOnFailure }));
+    logContentSyncFailure(syncContent(targets, { notifyOnFailure }));
     accountManager.requestSync();
   }
 
@@ -82,7 +82,7 @@ export function startSyncTriggers(
     foregroundMonitor.subscribe(handleForegroundState),
     authStore.subscribe(({ account }) => {
       if (account) {
-        watchContentSync(
+        logContentSyncFailure(
           syncContentIfStale(targets, content => !content.hasContent),
         );
       }

@@ -1,6 +1,5 @@
 /** Colours that are the same in both themes. */
 export const brandColors = {
-  navy: '#1A1A2E',
   gold: '#FFD21F',
   white: '#FFFFFF',
   gradientTop: '#FFEE70',

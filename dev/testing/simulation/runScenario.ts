@@ -23,7 +23,7 @@ function takeSnapshot(device: SimulatedDevice) {
   };
 }
 
-export type DeviceSnapshot = ReturnType<typeof takeSnapshot>;
+type DeviceSnapshot = ReturnType<typeof takeSnapshot>;
 
 function takeSnapshots({ devices }: Simulation): DeviceSnapshot[] {
   return devices

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-export const REQUEST_FAULTS = [
+const REQUEST_FAULTS = [
   'none',
   'lostRequest',
   'lateRequest',
@@ -48,7 +48,7 @@ export interface Scenario {
 const indexArbitrary = fc.constantFrom(0 as const, 1 as const);
 const writeCountArbitrary = fc.integer({ min: 1, max: 12 });
 
-function weighAction(
+function buildWeightedAction(
   weight: number,
   type: Action['type'],
   fields: Record<string, fc.Arbitrary<unknown>> = {},
@@ -63,27 +63,31 @@ function weighAction(
 }
 
 const actionArbitrary = fc.oneof(
-  weighAction(4, 'startTest', {
+  buildWeightedAction(4, 'startTest', {
     questionCount: fc.integer({ min: 1, max: 6 }),
   }),
-  weighAction(30, 'answer', { correct: fc.boolean() }),
-  weighAction(6, 'setFavourite', {
+  buildWeightedAction(30, 'answer', { correct: fc.boolean() }),
+  buildWeightedAction(6, 'setFavourite', {
     questionIndex: fc.nat(2),
     favourite: fc.boolean(),
   }),
-  weighAction(1, 'reset', { keepFavourites: fc.boolean() }),
-  weighAction(3, 'switchAccount', { accountIndex: indexArbitrary }),
-  weighAction(4, 'enterForeground'),
-  weighAction(4, 'setOffline', { isOffline: fc.boolean() }),
-  weighAction(8, 'queueRequestFaults', {
+  buildWeightedAction(1, 'reset', { keepFavourites: fc.boolean() }),
+  buildWeightedAction(3, 'switchAccount', { accountIndex: indexArbitrary }),
+  buildWeightedAction(4, 'enterForeground'),
+  buildWeightedAction(4, 'setOffline', { isOffline: fc.boolean() }),
+  buildWeightedAction(8, 'queueRequestFaults', {
     faults: fc.array(fc.constantFrom(...REQUEST_FAULTS), { maxLength: 6 }),
   }),
-  weighAction(2, 'expireTokens', { includesRefreshTokens: fc.boolean() }),
-  weighAction(4, 'crashAfterWrites', { writeCount: writeCountArbitrary }),
-  weighAction(2, 'failWrite', { writeCount: writeCountArbitrary }),
-  weighAction(1, 'restart'),
-  weighAction(1, 'reinstall', { keepsKeychain: fc.boolean() }),
-  weighAction(1, 'shiftClock', {
+  buildWeightedAction(2, 'expireTokens', {
+    includesRefreshTokens: fc.boolean(),
+  }),
+  buildWeightedAction(4, 'crashAfterWrites', {
+    writeCount: writeCountArbitrary,
+  }),
+  buildWeightedAction(2, 'failWrite', { writeCount: writeCountArbitrary }),
+  buildWeightedAction(1, 'restart'),
+  buildWeightedAction(1, 'reinstall', { keepsKeychain: fc.boolean() }),
+  buildWeightedAction(1, 'shiftClock', {
     hourCount: fc.integer({ min: -48, max: 48 }),
   }),
 );

@@ -3,7 +3,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useScrollContentStyle } from '../../hooks/useScrollContentStyle';
 
 /** Space kept between the focused field and the keyboard, for the field's error and the button below it. */
-const KEYBOARD_CLEARANCE = 150;
+const KEYBOARD_OFFSET = 150;
 
 export function FormScrollView({
   children,
@@ -12,7 +12,7 @@ export function FormScrollView({
 }): ReactElement {
   return (
     <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={KEYBOARD_OFFSET}
       contentContainerStyle={useScrollContentStyle()}
       keyboardShouldPersistTaps="handled"
     >

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Choice, Question } from '../../domain/contentTypes';
 import { AppText } from '../AppText';
-import { ChoiceRow, type ChoiceVerdict } from './ChoiceRow';
+import { ChoiceRow, type ChoiceGrade } from './ChoiceRow';
 
 const BLANK_NUMERALS = ['i', 'ii', 'iii'];
 
@@ -20,11 +20,11 @@ export interface ChoiceListProps {
   };
 }
 
-function getVerdict(
+function getGrade(
   question: Question,
   choiceId: string,
   pickedChoiceIds: readonly string[],
-): ChoiceVerdict | null {
+): ChoiceGrade | null {
   const isPicked = pickedChoiceIds.includes(choiceId);
   if (!question.correctChoiceIds.includes(choiceId)) {
     return isPicked ? 'incorrect' : null;
@@ -61,7 +61,7 @@ export function ChoiceList({
         role={isMultiSelect ? 'checkbox' : 'radio'}
         isPicked={pickedChoiceIds.includes(id)}
         isStruckOut={editing?.struckOutChoiceIds.includes(id) ?? false}
-        verdict={isGraded ? getVerdict(question, id, pickedChoiceIds) : null}
+        grade={isGraded ? getGrade(question, id, pickedChoiceIds) : null}
         actions={
           editing && {
             pick: () => editing.pickChoice(id),

@@ -12,26 +12,23 @@ import { InlineText } from '../RichText';
 import { type MarkState, SelectionMark } from '../SelectionMark';
 import { Touchable } from '../Touchable';
 
-export type ChoiceVerdict = 'correct' | 'incorrect' | 'omitted';
+export type ChoiceGrade = 'correct' | 'incorrect' | 'omitted';
 
 interface ChoiceRowProps {
   text: string;
   role: 'radio' | 'checkbox';
   isPicked: boolean;
   isStruckOut: boolean;
-  verdict: ChoiceVerdict | null;
+  grade: ChoiceGrade | null;
   /** Absent when the choice is read-only. */
   actions?: { pick: () => void; toggleStrikeOut: () => void };
 }
 
-function getMarkState(
-  verdict: ChoiceVerdict | null,
-  isPicked: boolean,
-): MarkState {
-  if (verdict === null) {
+function getMarkState(grade: ChoiceGrade | null, isPicked: boolean): MarkState {
+  if (grade === null) {
     return isPicked ? 'picked' : 'unpicked';
   }
-  return verdict === 'incorrect' ? 'incorrect' : 'correct';
+  return grade === 'incorrect' ? 'incorrect' : 'correct';
 }
 
 export function ChoiceRow({
@@ -39,21 +36,20 @@ export function ChoiceRow({
   role,
   isPicked,
   isStruckOut,
-  verdict,
+  grade,
   actions,
 }: ChoiceRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const spans = useMemo(() => parseInlineText(text), [text]);
-  const maxLengthBesideVerdict =
+  const maxLengthBesideGrade =
     (useIsNarrowLayout() ? 12 : 18) / useFontScale() ** 2;
-  const isVerdictBeside =
-    getWrittenText(spans).length <= maxLengthBesideVerdict;
-  const markState = getMarkState(verdict, isPicked);
-  const verdictLabel = verdict && t(`question.verdicts.${verdict}`);
+  const isGradeBeside = getWrittenText(spans).length <= maxLengthBesideGrade;
+  const markState = getMarkState(grade, isPicked);
+  const gradeLabel = grade && t(`question.grades.${grade}`);
   const labelParts = [
     getSpokenText(spans),
-    verdict && t(`question.spokenVerdicts.${verdict}`),
+    grade && t(`question.spokenGrades.${grade}`),
     isStruckOut && t('question.struckOut'),
   ];
 
@@ -79,15 +75,15 @@ export function ChoiceRow({
       style={[
         styles.choice,
         styles[markState],
-        verdict === 'omitted' && styles.omitted,
+        grade === 'omitted' && styles.omitted,
       ]}
     >
       <SelectionMark
         shape={role === 'radio' ? 'circle' : 'square'}
         state={markState}
       />
-      <View style={[styles.content, isVerdictBeside && styles.contentRow]}>
-        <View style={isVerdictBeside && styles.content}>
+      <View style={[styles.content, isGradeBeside && styles.contentRow]}>
+        <View style={isGradeBeside && styles.content}>
           <InlineText
             source={text}
             variant="reading"
@@ -95,12 +91,12 @@ export function ChoiceRow({
             isStruckOut={isStruckOut}
           />
         </View>
-        {verdictLabel && (
+        {gradeLabel && (
           <AppText
             variant="badge"
-            color={verdict === 'incorrect' ? 'danger' : 'success'}
+            color={grade === 'incorrect' ? 'danger' : 'success'}
           >
-            {verdictLabel}
+            {gradeLabel}
           </AppText>
         )}
       </View>

@@ -42,7 +42,7 @@ export function WelcomeArtwork({ scale }: { scale: number }): ReactElement {
             {t('welcome.artwork.choice')}
           </ArtworkText>
           <ArtworkText variant="badge" color="success">
-            {t('question.verdicts.correct')}
+            {t('question.grades.correct')}
           </ArtworkText>
         </View>
       </Card>

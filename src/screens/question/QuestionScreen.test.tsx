@@ -78,10 +78,17 @@ describe('after Submit', () => {
     expect(getRadio('Choice a, correct answer')).toHaveTextContent(/Correct/);
   });
 
-  it('explains the picked choice, and the others on request', async () => {
+  it('explains only the picked choice at first', async () => {
+    await openTest([buildQuestion()]);
+
+    await submitChoice('Choice b');
+
+    expect(screen.getByText(/is incorrect/)).toHaveTextContent(/^Why b/);
+  });
+
+  it('explains the other choices on request', async () => {
     await openTest([buildQuestion()]);
     await submitChoice('Choice b');
-    expect(screen.getByText(/is incorrect/)).toHaveTextContent(/^Why b/);
 
     await pressButton('Why not the others?');
 
@@ -186,7 +193,7 @@ describe('a multiSelect question', () => {
 });
 
 describe('a multiBlank question', () => {
-  it('keeps one pick for a blank, and Submit disabled while another is empty', async () => {
+  it('keeps one pick for a blank', async () => {
     await openTest([buildMultiBlankQuestion()]);
 
     await pressControl('radio', 'Choice a');
@@ -195,6 +202,14 @@ describe('a multiBlank question', () => {
     expect(screen.getByLabelText('Blank (i)')).toContainElement(
       screen.getByRole('radio', { checked: true }),
     );
+  });
+
+  it('disables Submit while a blank is empty', async () => {
+    await openTest([buildMultiBlankQuestion()]);
+
+    await pressControl('radio', 'Choice a');
+    await pressControl('radio', 'Choice b');
+
     expect(getButton('Submit')).toBeDisabled();
   });
 

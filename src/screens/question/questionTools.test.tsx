@@ -52,7 +52,17 @@ describe('the timer', () => {
     expect(getButton('Hide timer, 0:05')).toBeOnTheScreen();
   });
 
-  it('stops at Submit, and uploads its time with the answer', async () => {
+  it('stops at Submit', async () => {
+    await openTest([buildQuestion()]);
+    await advanceClock(8000);
+
+    await submitChoice('Choice a');
+    await advanceClock(5000);
+
+    expect(getButton('Hide timer, 0:08')).toBeOnTheScreen();
+  });
+
+  it('uploads its time with the answer', async () => {
     const { device } = await openTest([buildQuestion()]);
     await advanceClock(8000);
 
@@ -61,7 +71,6 @@ describe('the timer', () => {
 
     const [[[answer]]] = device.listRequests('postAnswers');
     expect(Math.round(answer.durationMs / 1000)).toBe(8);
-    expect(getButton('Hide timer, 0:08')).toBeOnTheScreen();
   });
 
   it('hides on a press, and stays hidden after a restart', async () => {

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LineChart } from 'react-native-chart-kit/v2';
 import { computeAccuracyAxis } from '../../domain/accuracyAxis';
+import type { DailyAccuracy } from '../../domain/dailyAccuracy';
 import { toLocalDate } from '../../domain/localDate';
 import { useChartTheme } from '../../hooks/useChartTheme';
 import { useTheme } from '../../theme/theme';
@@ -12,7 +13,7 @@ export const CHART_HEIGHT = 180;
 const MAX_DOT_COUNT = 14;
 
 interface AccuracyChartProps {
-  days: { localDate: string; percent: number }[];
+  days: DailyAccuracy[];
   today: string;
   width: number;
 }

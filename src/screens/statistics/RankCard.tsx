@@ -67,7 +67,7 @@ function Percentile({
   const { t } = useTranslation();
   return (
     <>
-      <View accessible style={styles.figures}>
+      <View accessible style={styles.values}>
         <AppText variant="display" color="accent" maxFontSizeMultiplier={1.5}>
           {t('rank.position', { count: percentile, ordinal: true })}{' '}
           <AppText variant="button" color="onSummaryCard">
@@ -165,7 +165,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  figures: { gap: 2 },
+  values: { gap: 2 },
   quartiles: { flexDirection: 'row', gap: 4 },
   quartile: { flex: 1 },
   retry: { alignSelf: 'flex-start', marginVertical: -10 },

@@ -1,13 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { CardHeader } from '../../components/CardHeader';
 import { Chip } from '../../components/Chip';
+import { toggleItem } from '../../domain/collections';
 import type { Subject } from '../../domain/contentTypes';
-import { toggleItem } from '../../utils/toggleItem';
 
 export type SubjectSelection = 'all' | string[];
 
@@ -15,6 +15,7 @@ interface CheckChipProps {
   label: string;
   isSelected: boolean;
   onPress: () => void;
+  style?: ViewStyle;
 }
 
 function CheckChip(props: CheckChipProps): ReactElement {
@@ -66,6 +67,7 @@ export function SubjectPicker({
                   label={name}
                   isSelected={selectedIds.includes(id)}
                   onPress={() => onChange(toggleItem(selectedIds, id))}
+                  style={styles.chip}
                 />
               ))}
           </View>
@@ -79,4 +81,5 @@ const styles = StyleSheet.create({
   card: { paddingTop: 12 },
   section: { gap: 8 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  chip: { flexGrow: 1, paddingHorizontal: 8 },
 });

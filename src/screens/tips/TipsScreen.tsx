@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { TabHeader } from '../../components/TabHeader';
 import { TipRow } from '../../components/TipRow';
+import { groupByKey } from '../../domain/collections';
 import { useScrollContentStyle } from '../../hooks/useScrollContentStyle';
 import { useContentStore } from '../../hooks/useStores';
 import { SuggestedTipCard } from './SuggestedTipCard';
@@ -14,16 +15,13 @@ import { SuggestedTipCard } from './SuggestedTipCard';
 export function TipsScreen(): ReactElement {
   const { t } = useTranslation();
   const tips = useContentStore(state => state.catalog.activeTips);
-  const categories = [...new Set(tips.map(tip => tip.category))];
+  const tipsByCategory = groupByKey(tips, tip => tip.category);
 
   return (
     <Screen>
       <TabHeader title={t('tips.title')} />
       <SectionList
-        sections={categories.map(category => ({
-          key: category,
-          data: tips.filter(tip => tip.category === category),
-        }))}
+        sections={[...tipsByCategory].map(([key, data]) => ({ key, data }))}
         keyExtractor={tip => tip.id}
         renderSectionHeader={({ section }) => (
           <View style={styles.sectionHeader}>

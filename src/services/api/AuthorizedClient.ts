@@ -78,7 +78,7 @@ export class AuthorizedClient {
         this.options.onTokenRevoked?.(reason);
         throw new TokenRevokedError(reason);
       }
-      // The caller would take this refusal for a refusal of its own write, and drop the write.
+      // The caller would treat this refusal as a refusal of its own write, and drop the write.
       if (isRefusal(error)) {
         throw new ApiUnreachableError(
           `The token refresh got status ${error.status}`,

@@ -1,6 +1,6 @@
 import type { Schemas } from './Api';
 
-export type ApiErrorCode = Schemas['ErrorCode'];
+type ApiErrorCode = Schemas['ErrorCode'];
 
 /** The API answered with its error body. */
 export class ApiError extends Error {

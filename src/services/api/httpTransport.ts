@@ -3,7 +3,7 @@ import { REQUEST_TIMEOUT_MS, type Schemas } from './Api';
 import { ApiError, ApiUnreachableError } from './apiErrors';
 
 /** Resolves with the body of a 2xx response, provided that it has all of `requiredFields`. */
-export type HttpTransport = <Body>(
+type HttpTransport = <Body>(
   config: AxiosRequestConfig,
   requiredFields: (keyof Body)[],
 ) => Promise<Body>;

@@ -70,7 +70,7 @@ it.each([
   expect(sockets).toHaveLength(expectedReconnectCount);
 });
 
-it('closes the socket for good on unsubscribe', () => {
+it('closes the socket without reconnecting on unsubscribe', () => {
   unsubscribe();
   jest.runAllTimers();
 

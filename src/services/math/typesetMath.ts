@@ -7,7 +7,7 @@ import { mathjax } from 'mathjax-full/js/mathjax';
 import { SVG } from 'mathjax-full/js/output/svg';
 import { simplifySvg } from './simplifySvg';
 
-export interface TypesetMath {
+interface TypesetMath {
   /** SVG markup in `currentColor`, with a `viewBox` and no size of its own. */
   svg: string;
   widthEm: number;

@@ -83,15 +83,20 @@ it('finishes an interrupted removal before the key is written again', async () =
   expect(await readData()).toEqual({ 'data/old': 2 });
 });
 
-it('reads and removes more keys than one query allows', async () => {
+describe('with more keys than one query allows', () => {
   const keys = Array.from({ length: 2500 }, (_, index) => `data/${index}`);
-  keys.forEach(key => storage.values.set(key, '0'));
 
-  const dataBefore = await readData();
-  await commitChange({ removedKeys: keys });
+  beforeEach(() => keys.forEach(key => storage.values.set(key, '0')));
 
-  expect(Object.keys(dataBefore)).toHaveLength(2501);
-  expect([...storage.values.keys()]).toEqual(['formatVersion', 'data/old']);
+  it('reads all of them', async () => {
+    expect(Object.keys(await readData())).toHaveLength(2501);
+  });
+
+  it('removes all of them', async () => {
+    await commitChange({ removedKeys: keys });
+
+    expect([...storage.values.keys()]).toEqual(['formatVersion', 'data/old']);
+  });
 });
 
 it('serializes concurrent read-modify-write operations', async () => {

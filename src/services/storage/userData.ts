@@ -6,7 +6,7 @@ import type {
 import type { Transaction } from './LocalDatabase';
 import { Outbox, type OutboxEntry, type OutboxWrite } from './Outbox';
 
-export interface SyncState {
+interface StoredSyncState {
   /** The server's revision that the last saved page covers. */
   revision: number;
   /** Whether this device has had the account's complete history at some time. */
@@ -19,7 +19,7 @@ export interface UserValues {
   favourites: string[];
   preferences: Preferences;
   rank: RankSnapshot | null;
-  syncState: SyncState;
+  syncState: StoredSyncState;
 }
 
 export interface UserData {
@@ -35,7 +35,7 @@ const DEFAULT_VALUES: UserValues = {
   syncState: { revision: 0, isRestored: false },
 };
 
-export interface UserKeyPrefixes {
+interface UserKeyPrefixes {
   user: string;
   sessions: string;
   outbox: string;
