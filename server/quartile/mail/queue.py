@@ -1,6 +1,5 @@
 """The Celery task that delivers mail with retries, and the mailer that enqueues it."""
 
-import asyncio
 import logging
 from dataclasses import asdict
 
@@ -18,6 +17,8 @@ SEND_MAIL_TASK = "quartile.send_mail"
 # Delays of up to 2, 4, ... 256 seconds keep the last attempt within a reset code's lifetime.
 RETRY_BACKOFF_SECONDS = 2
 MAX_RETRIES = 8
+# The API enqueues from its request threads, which an unresponsive Redis must not exhaust.
+REDIS_TIMEOUT_SECONDS = 3
 # Celery logs this in place of the arguments, which hold a reset code.
 REDACTED_KWARGS = "<redacted>"
 
@@ -25,6 +26,10 @@ REDACTED_KWARGS = "<redacted>"
 def create_celery_app(settings: MailSettings) -> Celery:
     celery_app = Celery("quartile", broker=str(settings.redis_url))
     celery_app.conf.task_default_queue = "quartile-mail"
+    celery_app.conf.broker_transport_options = {
+        "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+        "socket_timeout": REDIS_TIMEOUT_SECONDS,
+    }
     # At the DEBUG level, this logger prints the raw message of each task.
     logging.getLogger("celery.pool").setLevel(logging.INFO)
 
@@ -37,7 +42,7 @@ def create_celery_app(settings: MailSettings) -> Celery:
         retry_kwargs={"max_retries": MAX_RETRIES, "kwargsrepr": REDACTED_KWARGS},
     )
     def send_mail(recipient: str, subject: str, body: str) -> None:
-        asyncio.run(deliver_message(settings, MailMessage(recipient, subject, body)))
+        deliver_message(settings, MailMessage(recipient, subject, body))
 
     return celery_app
 

@@ -6,6 +6,7 @@ from email.utils import formatdate, make_msgid
 from urllib.parse import unquote
 
 import aiosmtplib
+from email_validator import validate_email
 
 from quartile.config import MailSettings
 from quartile.mail.mailer import MailMessage
@@ -13,11 +14,17 @@ from quartile.mail.mailer import MailMessage
 SMTP_TIMEOUT_SECONDS = 30
 
 
-async def deliver_message(settings: MailSettings, message: MailMessage) -> None:
+def encode_recipient(email: str) -> str:
+    """Return the ASCII form of `email` if it has one, because not every server has SMTPUTF8."""
+    return validate_email(email, check_deliverability=False).ascii_email or email
+
+
+def deliver_message(settings: MailSettings, message: MailMessage) -> None:
     sender = Address(settings.mail_from.name, addr_spec=settings.mail_from.email)
+    recipient = encode_recipient(message.recipient)
     email_message = EmailMessage()
     email_message["From"] = sender
-    email_message["To"] = message.recipient
+    email_message["To"] = recipient
     email_message["Subject"] = message.subject
     email_message["Date"] = formatdate(usegmt=True)
     email_message["Message-ID"] = make_msgid(domain=sender.domain)
@@ -25,8 +32,10 @@ async def deliver_message(settings: MailSettings, message: MailMessage) -> None:
 
     url = settings.smtp_url
     uses_implicit_tls = url.scheme == "smtps"
-    await aiosmtplib.send(
+    aiosmtplib.send_sync(
         email_message,
+        # The default is the parsed To header, which decodes a local part like `=?utf-8?q?x?=`.
+        recipients=[recipient],
         hostname=url.host,
         port=url.port,
         username=url.username and unquote(url.username),

@@ -12,12 +12,14 @@ from quartile.config import MailSettings
 class RecordingSmtpHandler:
     def __init__(self):
         self.messages = Queue()
+        self.envelope_recipients = []
         self.remaining_failure_count = 0
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802 (aiosmtpd's hook name)
         if self.remaining_failure_count:
             self.remaining_failure_count -= 1
             return "451 Temporary failure"
+        self.envelope_recipients += envelope.rcpt_tos
         self.messages.put(message_from_bytes(envelope.content, policy=policy.default))
         return "250 OK"
 
@@ -32,8 +34,10 @@ def smtp_handler():
 
 @pytest.fixture
 def mail_settings(smtp_handler):
-    """Settings whose SMTP_URL is a local server that runs for the test."""
-    controller = Controller(smtp_handler, hostname="127.0.0.1", port=find_free_port())
+    """Settings whose SMTP_URL is a local server, without SMTPUTF8, that runs for the test."""
+    controller = Controller(
+        smtp_handler, hostname="127.0.0.1", port=find_free_port(), enable_SMTPUTF8=False
+    )
     controller.start()
     yield MailSettings(
         _env_file=None,

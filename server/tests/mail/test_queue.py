@@ -68,3 +68,14 @@ def test_redis_outage_is_logged(mail_settings, caplog):
         CeleryMailer(create_celery_app(mail_settings)).send_message(MESSAGE)
 
     assert "Redis is unavailable" in caplog.text
+
+
+def test_unresponsive_redis_times_out(mail_settings, caplog, monkeypatch):
+    monkeypatch.setattr("quartile.mail.queue.REDIS_TIMEOUT_SECONDS", 0.05)
+    # The kernel completes each connection to a listening socket, but nothing replies.
+    with socket.create_server(("127.0.0.1", 0)) as server_socket:
+        mail_settings.redis_url = RedisDsn(f"redis://127.0.0.1:{server_socket.getsockname()[1]}")
+
+        CeleryMailer(create_celery_app(mail_settings)).send_message(MESSAGE)
+
+    assert "Redis is unavailable: Timeout" in caplog.text
