@@ -12,6 +12,7 @@ from pydantic.alias_generators import to_camel
 from quartile.account.router import router as account_router
 from quartile.auth.router import router as auth_router
 from quartile.body_limit import BodyLimitMiddleware
+from quartile.cache_control import CacheControlMiddleware
 from quartile.config import MailSettings, Settings, load_settings
 from quartile.content.router import router as content_router
 from quartile.database import create_database_engine
@@ -49,6 +50,7 @@ def build_api() -> FastAPI:
         redoc_url=None,
     )
     add_error_handlers(app)
+    app.add_middleware(CacheControlMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=5)
     app.add_middleware(
         BodyLimitMiddleware, max_bytes_by_path={"/publisher/content": MAX_UPLOAD_BODY_BYTES}
