@@ -92,6 +92,22 @@ def test_file_must_be_one_mapping(directory, text):
     ]
 
 
+def test_explicit_key_without_a_value_on_the_last_line_is_refused(directory):
+    directory.write_file(QUESTION_FILE_NAME, QUESTION_FILE_START + "    ? topic")
+
+    assert directory.get_problems() == [
+        f"{QUESTION_FILE_NAME}:14: algebra-001: Field 'topic' must not be empty."
+    ]
+
+
+def test_tag_with_an_invalid_escape_is_refused(directory):
+    write_choice_text(directory, "!%C0%80")
+
+    [problem] = directory.get_problems()
+
+    assert problem.startswith(f"{QUESTION_FILE_NAME}: A value can't start with &, * or !.")
+
+
 def test_deep_nesting_is_refused(directory):
     directory.write_file(QUESTION_FILE_NAME, "questions:\n" + "- " * 5_000 + "a")
 

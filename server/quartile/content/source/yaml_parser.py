@@ -16,6 +16,7 @@ YamlValue = str | list["YamlValue"] | dict[str, "YamlValue"]
 
 MAX_NESTING_DEPTH = 12
 BLOCK_HINT = "If this is text, write the value as a | block."
+ANCHOR_OR_TAG_MESSAGE = f"A value can't start with &, * or !. {BLOCK_HINT}"
 # A trailing comment on these fields is more likely to be text that YAML would drop.
 TEXT_FIELDS = frozenset(
     {"altText", "categories", "category", "explanation", "name", "quantityA", "quantityB"}
@@ -42,6 +43,8 @@ def parse_yaml(file_name: str, text: str) -> YamlDocument:
         line_number = text.encode()[: error.position].count(b"\n") + 1
         message = "The line has a control character. Remove it and save the file as UTF-8."
         raise InvalidContentError([Problem(file_name, message, line_number)]) from error
+    except UnicodeDecodeError as error:  # A tag's percent-escapes are not UTF-8.
+        raise InvalidContentError([Problem(file_name, ANCHOR_OR_TAG_MESSAGE)]) from error
 
 
 def _describe_syntax_error(file_name: str, text: str, error: yaml.MarkedYAMLError) -> Problem:
@@ -60,7 +63,8 @@ def _describe_syntax_error(file_name: str, text: str, error: yaml.MarkedYAMLErro
 class _DocumentBuilder:
     def __init__(self, file_name: str, text: str) -> None:
         self._events: Iterator[yaml.Event] = yaml.parse(text, Loader=yaml.CBaseLoader)
-        self._lines = YAML_LINE_BREAK.split(text)
+        # The parser puts the end of the stream on a line after the last.
+        self._lines = [*YAML_LINE_BREAK.split(text), ""]
         self._line_numbers: dict[FieldPath, int] = {}
         self._location = Location(file_name, self._line_numbers)
         self._problems: list[Problem] = []
@@ -84,7 +88,7 @@ class _DocumentBuilder:
             self._report_problem(event, f"Values are nested over {MAX_NESTING_DEPTH} levels deep.")
             raise InvalidContentError(self._problems[-1:])
         if getattr(event, "anchor", None) or getattr(event, "tag", None):
-            self._report_problem(event, f"A value can't start with &, * or !. {BLOCK_HINT}")
+            self._report_problem(event, ANCHOR_OR_TAG_MESSAGE)
         if getattr(event, "flow_style", False):
             self._report_problem(
                 event,
