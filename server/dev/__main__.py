@@ -12,10 +12,11 @@ from dev.app import DevSettings, create_dev_app
 from dev.databases import create_database_if_missing, migrate_database
 from dev.demo_accounts import load_demo_accounts, seed_demo_accounts
 from quartile.config import SERVER_DIRECTORY, load_settings
-from quartile.content.publishing import publish_content
+from quartile.content.publishing import format_refusal, publish_content
 from quartile.content.source.checker import load_bank
 from quartile.content.source.problems import InvalidContentError
 from quartile.database import open_session
+from quartile.errors import summarize_error
 
 CONTENT_DIRECTORY = SERVER_DIRECTORY.parent / "content"
 
@@ -38,7 +39,7 @@ def prepare_database(
     try:
         create_database_if_missing(database_url)
     except psycopg.Error as error:
-        cause = str(error).partition("\n")[0].rpartition("failed: ")[2]
+        cause = summarize_error(error).rpartition("failed: ")[2]
         raise SystemExit(
             f"Cannot use PostgreSQL at {make_url(database_url)} ({cause}). "
             "Start PostgreSQL, or set DATABASE_URL to a server and role that can create databases."
@@ -50,8 +51,7 @@ def prepare_database(
         try:
             result = publish_content(session, load_bank(content_directory))
         except InvalidContentError as error:
-            lines = [*map(str, error.problems), "Nothing was published."]
-            raise SystemExit("\n".join(lines)) from None
+            raise SystemExit(format_refusal(error)) from None
         seed_demo_accounts(session, accounts)
         session.commit()
     typer.echo(

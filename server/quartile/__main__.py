@@ -3,10 +3,8 @@
 import json
 
 import typer
-from sqlalchemy.exc import OperationalError
 
 from quartile.content.cli import content_app
-from quartile.errors import describe_database_outage
 from quartile.main import build_api
 from quartile.reports.cli import reports_app
 
@@ -27,7 +25,4 @@ def print_openapi() -> None:
 
 
 if __name__ == "__main__":
-    try:
-        cli()
-    except OperationalError as error:
-        raise SystemExit(describe_database_outage(error)) from None
+    cli()

@@ -3,7 +3,7 @@
 from collections.abc import AsyncIterator, Iterator
 from contextlib import contextmanager
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Any
 
 import anyio
 import psycopg
@@ -35,26 +35,33 @@ class Base(DeclarativeBase):
     )
 
 
+def build_connection_parameters(database_url: str) -> dict[str, Any]:
+    """Convert an ordinary `postgresql://` address to the keyword arguments of `psycopg.connect`."""
+    url = make_url(database_url)
+    return {
+        "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+        "tcp_user_timeout": TCP_USER_TIMEOUT_MS,
+        **url.translate_connect_args(username="user", database="dbname"),
+        **url.query,
+    }
+
+
 def create_database_engine(database_url: str, pool_size: int = 5) -> Engine:
-    """Create a psycopg engine for an ordinary `postgresql://` address."""
     engine = create_engine(
-        make_url(database_url).set(drivername="postgresql+psycopg"),
+        "postgresql+psycopg://",
         pool_size=pool_size,
         # Replaces the connections that a database restart has closed.
         pool_pre_ping=True,
         # Keeps emails and password hashes out of exception messages, and so out of logs.
         hide_parameters=True,
-        connect_args={
-            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            "tcp_user_timeout": TCP_USER_TIMEOUT_MS,
-        },
+        connect_args=build_connection_parameters(database_url),
     )
     event.listen(engine, "connect", set_idle_transaction_timeout)
     return engine
 
 
 def set_idle_transaction_timeout(connection: psycopg.Connection, _: object) -> None:
-    """Make PostgreSQL release the row locks of a host that vanishes during a transaction."""
+    """Make PostgreSQL release the row locks of a host that fails during a transaction."""
     connection.execute("SET idle_in_transaction_session_timeout = '60s'")
     connection.commit()
 

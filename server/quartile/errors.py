@@ -9,7 +9,6 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from quartile.schemas import ApiModel
@@ -90,9 +89,9 @@ def build_error_response(
     return response
 
 
-def describe_database_outage(error: Exception) -> str:
-    """Describe `error` by its first line, which leaves out the statement and its details."""
-    return "Database unavailable: " + str(error).partition("\n")[0]
+def summarize_error(error: Exception) -> str:
+    """Return the first line of a database `error`, which omits the statement and its details."""
+    return str(error).partition("\n")[0]
 
 
 def add_error_handlers(app: FastAPI) -> None:
@@ -115,9 +114,8 @@ def add_error_handlers(app: FastAPI) -> None:
         return build_error_response(code, error.detail, error.headers)
 
     @app.exception_handler(OperationalError)
-    @app.exception_handler(PoolTimeoutError)
-    async def handle_database_outage(_: Request, error: Exception) -> JSONResponse:
-        logger.warning(describe_database_outage(error))
+    async def handle_database_outage(_: Request, error: OperationalError) -> JSONResponse:
+        logger.warning("Database unavailable: %s", summarize_error(error))
         return build_error_response(
             ErrorCode.SERVICE_UNAVAILABLE, "The database is unavailable. Retry later."
         )

@@ -1,16 +1,15 @@
 """The publisher's commands: `python -m quartile content`."""
 
 from pathlib import Path
-from typing import Annotated, NoReturn
+from typing import Annotated
 
 import typer
-from sqlalchemy.exc import DBAPIError
 
-from quartile.content.publishing import publish_content
+from quartile.cli import exit_with_error, open_command_session
+from quartile.content.publishing import format_refusal, publish_content
 from quartile.content.source.checker import check_bank, load_bank
-from quartile.content.source.problems import InvalidContentError, Problem
+from quartile.content.source.problems import InvalidContentError
 from quartile.content.summary import format_summary
-from quartile.database import open_session
 
 ContentDirectory = Annotated[
     Path, typer.Argument(exists=True, file_okay=False, help="The directory with subjects.yaml.")
@@ -25,7 +24,7 @@ def check_directory(directory: ContentDirectory) -> None:
     bank, problems = check_bank(directory)
     typer.echo(format_summary(bank))
     if problems:
-        _exit_with_errors(*problems, f"Problems: {len(problems)}.")
+        exit_with_error(*map(str, problems), f"Problems: {len(problems)}.")
     typer.echo("No problems found.")
 
 
@@ -34,14 +33,10 @@ def publish_directory(directory: ContentDirectory) -> None:
     """Check a content directory and publish its changes to DATABASE_URL, all or nothing."""
     try:
         bank = load_bank(directory)
-        with open_session() as session:
+        with open_command_session() as session:
             result = publish_content(session, bank)
     except InvalidContentError as error:
-        summary = f"Problems: {len(error.problems)}. Nothing was published."
-        _exit_with_errors(*error.problems, summary)
-    except DBAPIError as error:
-        cause = str(error.orig).partition("\n")[0]
-        _exit_with_errors(cause, "Check DATABASE_URL, and that `alembic upgrade head` has run.")
+        exit_with_error(format_refusal(error))
     if result.added_count or result.updated_count:
         typer.echo(
             f"Published content version {result.content_version}: "
@@ -49,9 +44,3 @@ def publish_directory(directory: ContentDirectory) -> None:
         )
     else:
         typer.echo(f"No changes. The content version is still {result.content_version}.")
-
-
-def _exit_with_errors(*lines: Problem | str) -> NoReturn:
-    for line in lines:
-        typer.echo(line, err=True)
-    raise typer.Exit(1)

@@ -31,6 +31,12 @@ def publish_content(session: Session, bank: Bank) -> PublishResult:
     return result
 
 
+def format_refusal(error: InvalidContentError, max_problem_count: int | None = None) -> str:
+    """List the first `max_problem_count` problems of a refused publish, or all, and their count."""
+    summary = f"Problems: {len(error.problems)}. Nothing was published."
+    return "\n".join([*map(str, error.problems[:max_problem_count]), summary])
+
+
 def _write_bank(session: Session, bank: Bank) -> PublishResult:
     meta = _lock_content_meta(session)
     if problems := find_incompatible_changes(session, bank):

@@ -7,9 +7,10 @@ from contextlib import asynccontextmanager, suppress
 
 from fastapi import APIRouter, Depends, FastAPI, Request, Response, WebSocket, WebSocketDisconnect
 
-from quartile.content.publishing import publish_content
+from quartile.content.cache import ContentCache
+from quartile.content.publishing import format_refusal, publish_content
 from quartile.content.schemas import ContentResponse, ContentUpdate, PublishResult
-from quartile.content.service import ContentCache, read_gzipped_content
+from quartile.content.service import read_gzipped_content
 from quartile.content.source.checker import load_bank
 from quartile.content.source.problems import InvalidContentError
 from quartile.content.updates import ContentVersionListener
@@ -79,6 +80,5 @@ def upload_content(directory: UploadedDirectory, session: DatabaseSession) -> Pu
     try:
         return publish_content(session, load_bank(directory))
     except InvalidContentError as error:
-        lines = [str(problem) for problem in error.problems[:MAX_REPORTED_PROBLEMS]]
-        lines.append(f"Problems: {len(error.problems)}. Nothing was published.")
-        raise ApiError(ErrorCode.INVALID_CONTENT, "\n".join(lines)) from error
+        message = format_refusal(error, MAX_REPORTED_PROBLEMS)
+        raise ApiError(ErrorCode.INVALID_CONTENT, message) from error

@@ -1,47 +1,25 @@
 """Reads the published content that a device lacks."""
 
 import gzip
-from collections.abc import Callable, Sequence
+from collections.abc import Sequence
 from datetime import datetime
-from threading import Lock
 
 from sqlalchemy import RowMapping, func, select
 from sqlalchemy.orm import Session
 
 from quartile.content import models, schemas
+from quartile.content.cache import ContentCache
+from quartile.database import begin_snapshot
 
-MAX_CACHED_BODIES = 8
 GZIP_LEVEL = 5
 CONTENT_MODELS = (models.Subject, models.Passage, models.Question, models.Tip)
 SELECT_CONTENT_META = select(models.ContentMeta.content_version, models.ContentMeta.published_at)
 
-# The time of the current publish, and the normalized `since`.
-CacheKey = tuple[datetime, datetime | None]
-
-
-class ContentCache:
-    """Gzipped response bodies. Every device that has the same publish needs the same body."""
-
-    def __init__(self) -> None:
-        self._bodies: dict[CacheKey, bytes] = {}
-        self._build_lock = Lock()
-
-    def get_or_build(self, key: CacheKey, build_body: Callable[[], bytes]) -> bytes:
-        if body := self._bodies.get(key):
-            return body
-        # All open apps request a new publish at once; only the first request builds its body.
-        with self._build_lock:
-            if key not in self._bodies:
-                self._bodies[key] = build_body()
-            if len(self._bodies) > MAX_CACHED_BODIES:
-                oldest_key = next(iter(self._bodies))
-                del self._bodies[oldest_key]
-            return self._bodies[key]
-
 
 def read_gzipped_content(session: Session, cache: ContentCache, since: datetime | None) -> bytes:
     """Return the gzipped `ContentResponse` for `since`, read from one database snapshot."""
-    connection = session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    begin_snapshot(session)
+    connection = session.connection()
     content_version, published_at = connection.execute(SELECT_CONTENT_META).first() or (0, None)
     response = schemas.ContentResponse(
         content_version=content_version,

@@ -6,7 +6,8 @@ from collections.abc import AsyncIterator
 
 import psycopg
 
-from quartile.database import CONNECT_TIMEOUT_SECONDS, TCP_USER_TIMEOUT_MS
+from quartile.database import build_connection_parameters
+from quartile.errors import summarize_error
 
 logger = logging.getLogger(__name__)
 
@@ -21,7 +22,10 @@ class ContentVersionListener:
     """Serves any number of subscribers from one database connection."""
 
     def __init__(self, database_url: str) -> None:
-        self._database_url = database_url
+        self._connection_parameters = {
+            **build_connection_parameters(database_url),
+            "application_name": LISTENER_APPLICATION_NAME,
+        }
         self._version: int | None = None
         self._version_changed = asyncio.Event()
 
@@ -38,16 +42,12 @@ class ContentVersionListener:
             try:
                 await self._listen_until_disconnected()
             except psycopg.Error as error:
-                logger.warning("Content listener disconnected: %s", str(error).partition("\n")[0])
+                logger.warning("Content listener disconnected: %s", summarize_error(error))
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _listen_until_disconnected(self) -> None:
         async with await psycopg.AsyncConnection.connect(
-            self._database_url,
-            autocommit=True,
-            application_name=LISTENER_APPLICATION_NAME,
-            connect_timeout=CONNECT_TIMEOUT_SECONDS,
-            tcp_user_timeout=TCP_USER_TIMEOUT_MS,
+            autocommit=True, **self._connection_parameters
         ) as connection:
             await connection.execute(f"LISTEN {NOTIFICATION_CHANNEL}")
             while True:

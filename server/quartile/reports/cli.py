@@ -3,7 +3,7 @@ from typing import Annotated
 
 import typer
 
-from quartile.database import open_session
+from quartile.cli import open_command_session
 from quartile.reports.models import QuestionReport
 from quartile.reports.service import list_reports
 from quartile.schemas import format_timestamp
@@ -27,7 +27,7 @@ def print_reports(
     ] = None,
 ) -> None:
     """Print each report's time, question id, reason and comment, newest first."""
-    with open_session() as session:
+    with open_command_session() as session:
         reports = list_reports(session, since.replace(tzinfo=UTC) if since else None)
     if not reports:
         typer.echo("No reports.", err=True)

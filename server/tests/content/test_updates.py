@@ -1,8 +1,11 @@
+import asyncio
+
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import text
 
-from quartile.content.updates import LISTENER_APPLICATION_NAME
+from quartile.content.router import run_in_background
+from quartile.content.updates import LISTENER_APPLICATION_NAME, ContentVersionListener
 
 
 @pytest.fixture
@@ -26,6 +29,11 @@ def terminate_listener_connections(engine):
     with engine.connect() as connection:
         for process_id in get_listener_process_ids(engine):
             connection.execute(text("SELECT pg_terminate_backend(:id, 5000)"), {"id": process_id})
+
+
+async def read_first_version(listener):
+    async with run_in_background(listener.listen_forever()), asyncio.timeout(30):
+        return await anext(listener.iterate_versions())
 
 
 def test_current_version_is_sent_on_connect(app, publish_directory):
@@ -77,3 +85,10 @@ def test_client_messages_are_ignored(websocket, publish_directory):
     publish_directory()
 
     assert websocket.receive_json() == {"contentVersion": 1}
+
+
+def test_listener_accepts_a_database_url_with_an_unescaped_percent_sign(database_url):
+    separator = "&" if "?" in database_url else "?"
+    listener = ContentVersionListener(f"{database_url}{separator}application_name=100%zz")
+
+    assert asyncio.run(read_first_version(listener)) == 0

@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 from typer.testing import CliRunner
 
+from dev.databases import replace_database_name
 from quartile.__main__ import cli
 from tests.api_client import get_error
 from tests.factories import create_questions
@@ -63,3 +64,12 @@ def test_comment_has_up_to_1000_characters(user, question_id, length, expected_s
 
 def test_report_of_an_unknown_question_is_refused(user):
     assert get_error(user.put_report(uuid4())) == (404, "notFound")
+
+
+def test_listing_from_a_database_without_the_schema_names_the_fix(database_url):
+    environment = {"DATABASE_URL": replace_database_name(database_url, "postgres")}
+
+    result = CliRunner().invoke(cli, ["reports", "list"], env=environment)
+
+    assert result.exit_code == 1
+    assert "`alembic upgrade head`" in result.stderr
