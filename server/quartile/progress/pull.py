@@ -33,26 +33,26 @@ def load_progress_page(session: Session, user_id: UUID, after_revision: int) -> 
         return ProgressPage(revision=latest_revision)
     end_revision = find_page_end_revision(session, user_id, after_revision) or latest_revision
 
-    def is_in_page(model: SyncedModel) -> ColumnElement[bool]:
+    def build_page_filter(model: SyncedModel) -> ColumnElement[bool]:
         return and_(
             model.user_id == user_id, model.revision.between(after_revision + 1, end_revision)
         )
 
     session_rows = session.scalars(
         select(TestSessionRow)
-        .where(is_in_page(TestSessionRow))
+        .where(build_page_filter(TestSessionRow))
         .order_by(TestSessionRow.revision, TestSessionRow.id)
     ).all()
     items_by_session_id = load_items(session, user_id, [row.id for row in session_rows])
     favourite_rows = session.scalars(
         select(FavouriteRow)
-        .where(is_in_page(FavouriteRow))
+        .where(build_page_filter(FavouriteRow))
         .order_by(FavouriteRow.revision, FavouriteRow.question_id)
     )
     deleted_session_ids = session.scalars(
-        select(SessionTombstoneRow.session_id).where(is_in_page(SessionTombstoneRow))
+        select(SessionTombstoneRow.session_id).where(build_page_filter(SessionTombstoneRow))
     )
-    preferences = session.scalar(select(UserPreferences).where(is_in_page(UserPreferences)))
+    preferences = session.scalar(select(UserPreferences).where(build_page_filter(UserPreferences)))
 
     return ProgressPage(
         revision=end_revision,

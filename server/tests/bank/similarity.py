@@ -14,10 +14,10 @@ def find_duplicate_questions(entries):
     """Return the pairs of `entries` that ask the same question, apart from the stem's numbers."""
     stems = [NUMBER.sub("0", entry.item.stem) for entry in entries]
     pairs = [(entries[first], entries[second]) for first, second in find_similar_texts(stems)]
-    return [pair for pair in pairs if not differ_in_context(*pair)]
+    return [pair for pair in pairs if not have_different_contexts(*pair)]
 
 
-def differ_in_context(first, second):
+def have_different_contexts(first, second):
     """Return whether two similar stems are generic wording applied to different material."""
     if len(TOKEN.findall(first.item.stem)) >= SPECIFIC_STEM_TOKEN_COUNT:
         return False

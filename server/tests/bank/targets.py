@@ -24,5 +24,5 @@ COMPARISON_SUBJECT_IDS = [
     subject_id for subject_id in QUANTITATIVE_SUBJECT_IDS if subject_id != "data-interpretation"
 ]
 
-DIFFICULTY_SHARES = {1: 0.10, 2: 0.20, 3: 0.35, 4: 0.25, 5: 0.10}
+DIFFICULTY_PROPORTIONS = {1: 0.10, 2: 0.20, 3: 0.35, 4: 0.25, 5: 0.10}
 TIP_COUNT = 30

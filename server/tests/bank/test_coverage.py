@@ -6,12 +6,12 @@ import pytest
 from tests.bank.assertions import assert_no_defects
 from tests.bank.targets import (
     COMPARISON_SUBJECT_IDS,
-    DIFFICULTY_SHARES,
+    DIFFICULTY_PROPORTIONS,
     QUESTION_COUNTS,
     SUBJECT_IDS,
 )
 
-SHARE_TOLERANCE = 0.06
+PROPORTION_TOLERANCE = 0.06
 
 
 def count_choices_by_blank(question):
@@ -35,9 +35,11 @@ def test_question_count_meets_the_table(questions, subject_id):
 def test_difficulty_mix_meets_the_table(questions):
     counts = Counter(question.difficulty for question in questions)
 
-    shares = {difficulty: counts[difficulty] / counts.total() for difficulty in DIFFICULTY_SHARES}
+    proportions = {
+        difficulty: counts[difficulty] / counts.total() for difficulty in DIFFICULTY_PROPORTIONS
+    }
 
-    assert shares == pytest.approx(DIFFICULTY_SHARES, abs=SHARE_TOLERANCE)
+    assert proportions == pytest.approx(DIFFICULTY_PROPORTIONS, abs=PROPORTION_TOLERANCE)
 
 
 @pytest.mark.parametrize("subject_id", SUBJECT_IDS)
@@ -49,23 +51,23 @@ def test_each_topic_has_at_least_8_questions(entries):
 
 @pytest.mark.parametrize("subject_id", COMPARISON_SUBJECT_IDS)
 def test_about_a_third_are_comparisons(questions):
-    share = mean(question.comparison is not None for question in questions)
+    proportion = mean(question.comparison is not None for question in questions)
 
-    assert share == pytest.approx(1 / 3, abs=SHARE_TOLERANCE)
+    assert proportion == pytest.approx(1 / 3, abs=PROPORTION_TOLERANCE)
 
 
 @pytest.mark.parametrize(
-    ("subject_id", "question_format", "expected_share"),
+    ("subject_id", "question_format", "expected_proportion"),
     [
         ("text-completion", "singleChoice", 0.33),
         ("reading-comprehension", "multiSelect", 0.2),
         *((subject_id, "multiSelect", 0.1) for subject_id in COMPARISON_SUBJECT_IDS),
     ],
 )
-def test_format_share_meets_the_table(questions, question_format, expected_share):
-    share = mean(question.format == question_format for question in questions)
+def test_format_proportion_meets_the_table(questions, question_format, expected_proportion):
+    proportion = mean(question.format == question_format for question in questions)
 
-    assert share == pytest.approx(expected_share, abs=SHARE_TOLERANCE)
+    assert proportion == pytest.approx(expected_proportion, abs=PROPORTION_TOLERANCE)
 
 
 @pytest.mark.parametrize("subject_id", ["text-completion"])
@@ -142,6 +144,6 @@ def test_passages_use_tables_and_every_chart_type(entries):
 
 @pytest.mark.parametrize("subject_id", ["geometry"])
 def test_at_least_half_have_a_figure(questions):
-    share = mean(question.figure is not None for question in questions)
+    proportion = mean(question.figure is not None for question in questions)
 
-    assert share >= 0.5
+    assert proportion >= 0.5

@@ -27,15 +27,20 @@ def test_check_counts_active_questions_by_subject_format_and_difficulty(director
     result = run_command("check", directory)
 
     rows = [" ".join(line.split()) for line in result.stdout.splitlines()]
-    assert result.exit_code == 0
-    assert rows[1:] == [
+    assert rows[1:-1] == [
         "reading 0 0 0 0 0 0 0 0 0 0",
         "algebra 2 1 0 0 1 1 0 0 0 1",
         "total 2 1 0 0 1 1 0 0 0 1",
         "",
         "Passages: 0. Tips: 1. Retired questions: 1.",
-        "No problems found.",
     ]
+
+
+def test_check_succeeds_on_valid_content(directory):
+    result = run_command("check", directory)
+
+    assert result.exit_code == 0
+    assert result.stdout.splitlines()[-1] == "No problems found."
 
 
 def test_check_fails_and_prints_the_problems(directory):

@@ -30,7 +30,7 @@ def publish_change(request, directory, publish_directory):
     return publish_changed_question
 
 
-def test_past_grading_result_stands(user, question_id, publish_change):
+def test_past_grading_result_is_unchanged(user, question_id, publish_change):
     user.take_test([question_id])
 
     publish_change()

@@ -26,7 +26,7 @@ def test_empty_account_has_no_history(seeded_accounts, client):
     assert get_json(client, ACCOUNTS.empty, "/me/progress")["sessions"] == []
 
 
-def test_demo_history_improves(seeded_accounts, client):
+def test_demo_accuracy_increases_over_time(seeded_accounts, client):
     sessions = get_json(client, ACCOUNTS.with_history, "/me/progress")["sessions"]
 
     results = [item["correct"] for test_session in sessions for item in test_session["items"]]
@@ -46,10 +46,11 @@ def test_seeding_again_changes_nothing(seeded_accounts, client, session):
     assert get_json(client, ACCOUNTS.with_history, "/me/progress") == expected_progress
 
 
-def test_prepare_gives_the_fix_in_one_line_when_postgresql_is_unreachable(tmp_path):
+def test_prepare_prints_the_fix_in_one_line_when_postgresql_is_unreachable(tmp_path):
     database_url = f"postgresql:///quartile?host={tmp_path}"
 
     result = CliRunner().invoke(cli, ["prepare"], env={"DATABASE_URL": database_url})
 
     [line] = result.output.splitlines()
-    assert (result.exit_code, "Start PostgreSQL" in line) == (1, True)
+    assert result.exit_code == 1
+    assert "Start PostgreSQL" in line

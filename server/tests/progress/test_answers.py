@@ -76,12 +76,20 @@ def test_answer_from_an_incorrect_clock_is_stored(user, question_id, answered_at
     assert get_first_item(user)["answeredAt"] == answered_at
 
 
-def test_first_answer_stands(user, session_id, question_id):
+def test_second_answer_to_an_item_is_a_duplicate(user, session_id, question_id):
     user.post_answers(build_answer(session_id, question_id, pickedChoiceId="b"))
 
     outcomes = user.post_answers(build_answer(session_id, question_id, pickedChoiceId="a"))
 
-    assert (outcomes, get_first_item(user)["pickedChoiceId"]) == (["duplicate"], "b")
+    assert outcomes == ["duplicate"]
+
+
+def test_second_answer_to_an_item_does_not_replace_the_first(user, session_id, question_id):
+    user.post_answers(build_answer(session_id, question_id, pickedChoiceId="b"))
+
+    user.post_answers(build_answer(session_id, question_id, pickedChoiceId="a"))
+
+    assert get_first_item(user)["pickedChoiceId"] == "b"
 
 
 def test_answer_repeated_within_a_batch_is_a_duplicate(user, session_id, question_id):
@@ -147,7 +155,7 @@ def test_offline_test_with_a_since_retired_question_is_accepted(user, session):
     assert user.count_answers() == 1
 
 
-def test_past_result_stands_after_its_question_is_edited_and_retired(user, session, question_ids):
+def test_editing_and_retiring_a_question_leaves_its_session_unchanged(user, session, question_ids):
     user.take_test(question_ids)
     expected_session = user.get_only_session()
 

@@ -60,7 +60,7 @@ def test_stats_are_recomputed_from_the_remaining_sessions(user, question_ids):
     assert user.get_stats() == expected_stats
 
 
-def test_repeated_reset_keeps_newer_work(user, question_ids):
+def test_repeated_reset_keeps_newer_sessions(user, question_ids):
     old_session_id = user.take_test(question_ids)
     user.reset_history([old_session_id])
     new_session_id = user.take_test(question_ids)

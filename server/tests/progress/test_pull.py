@@ -33,7 +33,7 @@ def test_reinstalled_app_restores_all_answers_and_favourites(user, session):
     assert (answer_count, len(page["favourites"])) == (60, 3)
 
 
-def test_current_device_gets_an_empty_page(user, question_ids):
+def test_latest_revision_returns_an_empty_page(user, question_ids):
     user.take_test(question_ids)
     revision = user.get_revision()
 
