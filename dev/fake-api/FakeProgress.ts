@@ -142,6 +142,9 @@ export class FakeProgress {
   private recordAnswer(
     answer: Schemas['AnswerRequest'],
   ): Schemas['AnswerResult']['outcome'] {
+    if (this.tombstones.has(answer.sessionId)) {
+      return 'duplicate';
+    }
     const session = this.sessions.get(answer.sessionId);
     const item = session?.items.find(
       ({ questionId }) => questionId === answer.questionId,

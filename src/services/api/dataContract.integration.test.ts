@@ -228,6 +228,18 @@ describe.each([
     expect(await pullSessions()).toEqual([]);
   });
 
+  it('reports an answer to a deleted session as a duplicate', async () => {
+    const session = await uploadSession();
+    await api.deleteHistory(true, {
+      sessionIds: [session.id],
+      favouriteQuestionIds: [],
+    });
+
+    const { results } = await api.postAnswers([buildAnswerRequest(session)]);
+
+    expect(results).toMatchObject([{ outcome: 'duplicate', reason: null }]);
+  });
+
   it.each([true, false])(
     'applies keepFavourites: %s in a reset',
     async keepFavourites => {
