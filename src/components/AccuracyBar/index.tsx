@@ -50,7 +50,7 @@ export function AccuracyBar({
             {caption}
           </AppText>
           {isStarted && (
-            <AppText variant="smallLabel">
+            <AppText variant="smallLabel" align="right" style={styles.percent}>
               {t('common.percent', { percent })}
             </AppText>
           )}
@@ -80,7 +80,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    columnGap: 6,
+    columnGap: 8,
   },
+  percent: { minWidth: 34 },
   caption: { flexShrink: 1, textAlign: 'right' },
 });

@@ -15,6 +15,7 @@ const KEY_ROWS: CalculatorKey[][] = [
   ['1', '2', '3', '−', '√'],
   ['±', '0', '.', '+', '='],
 ];
+const LETTER_KEYS: CalculatorKey[] = ['MR', 'MC', 'M+', 'C', 'CE'];
 const OPERATOR_KEYS: CalculatorKey[] = ['÷', '×', '−', '+'];
 /** Metropolis has no glyphs for these keys. */
 const SERIF_KEYS: CalculatorKey[] = ['√', '±'];
@@ -47,7 +48,7 @@ export function Keypad({
               ]}
             >
               <AppText
-                variant="heading"
+                variant={LETTER_KEYS.includes(key) ? 'heading' : 'subtitle'}
                 color={key === '=' ? 'onPrimary' : 'text'}
                 maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                 style={{

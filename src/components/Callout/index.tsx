@@ -10,12 +10,19 @@ interface CalloutProps {
   icon: LucideIcon;
   message: string;
   action?: ReactNode;
+  /** Uses the card colour, because the default fill matches the header gradient. */
+  isOnGradient?: boolean;
 }
 
-export function Callout({ icon, message, action }: CalloutProps): ReactElement {
+export function Callout({
+  icon,
+  message,
+  action,
+  isOnGradient = false,
+}: CalloutProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.callout}>
+    <View style={[styles.callout, isOnGradient && styles.onGradient]}>
       <Icon icon={icon} size={18} />
       <AppText variant="caption" style={styles.message}>
         {message}
@@ -34,5 +41,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.control,
     backgroundColor: colors.accentSoft,
   },
+  onGradient: { backgroundColor: colors.card },
   message: { flex: 1, paddingVertical: 13 },
 }));

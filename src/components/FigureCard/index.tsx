@@ -1,5 +1,5 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ScrollView,
@@ -44,7 +44,11 @@ function EnlargedFigure({ figure }: { figure: Figure }): ReactElement {
   );
 }
 
-export function FigureCard({ figure }: { figure: Figure }): ReactElement {
+export const FigureCard = memo(function FigureCardContent({
+  figure,
+}: {
+  figure: Figure;
+}) {
   const { t } = useTranslation();
   const [isEnlarged, setIsEnlarged] = useState(false);
 
@@ -71,11 +75,11 @@ export function FigureCard({ figure }: { figure: Figure }): ReactElement {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   centered: { alignItems: 'center' },
-  drawing: { width: '100%', maxWidth: 280 },
+  drawing: { width: '88%', maxWidth: 280 },
   enlargeIcon: { position: 'absolute', top: 12, right: 12 },
   viewport: { marginHorizontal: -GUTTER },
 });

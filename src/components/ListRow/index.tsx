@@ -10,6 +10,8 @@ import { Touchable } from '../Touchable';
 interface ListRowProps {
   icon: LucideIcon;
   title: string;
+  /** Truncates `title` in the middle instead of wrapping it. */
+  isTitleSingleLine?: boolean;
   subtitle?: string;
   onPress?: () => void;
   isDestructive?: boolean;
@@ -20,6 +22,7 @@ interface ListRowProps {
 export function ListRow({
   icon,
   title,
+  isTitleSingleLine = false,
   subtitle,
   onPress,
   isDestructive = false,
@@ -31,7 +34,12 @@ export function ListRow({
     <>
       <IconTile icon={icon} isDestructive={isDestructive} />
       <View style={styles.text}>
-        <AppText variant="label" color={isDestructive ? 'danger' : 'text'}>
+        <AppText
+          variant="label"
+          color={isDestructive ? 'danger' : 'text'}
+          numberOfLines={isTitleSingleLine ? 1 : undefined}
+          ellipsizeMode="middle"
+        >
           {title}
         </AppText>
         {subtitle !== undefined && (

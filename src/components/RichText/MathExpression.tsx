@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { getSpokenText, getWrittenText } from '../../domain/richText/plainText';
 import { useFontScale } from '../../hooks/useFontScale';
@@ -7,6 +7,7 @@ import { typesetMath } from '../../services/math/typesetMath';
 import { useTheme } from '../../theme/theme';
 import { typography } from '../../theme/typography';
 import { AppText } from '../AppText';
+import { MathScrollView } from './MathScrollView';
 import type { TextAppearance } from './TextSpans';
 
 /** The distance from the middle of a line of Source Serif to its baseline. */
@@ -67,14 +68,7 @@ export function MathExpression({
   );
 
   return width > MAX_STATIC_WIDTH ? (
-    <ScrollView
-      horizontal
-      persistentScrollbar
-      alwaysBounceHorizontal={false}
-      style={styles.scrollView}
-    >
-      {drawing}
-    </ScrollView>
+    <MathScrollView contentWidth={width}>{drawing}</MathScrollView>
   ) : (
     drawing
   );
@@ -97,6 +91,5 @@ export function DisplayMath({
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, flexShrink: 1 },
   display: { flexDirection: 'row', justifyContent: 'center' },
 });

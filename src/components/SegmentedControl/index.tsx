@@ -35,6 +35,6 @@ export function SegmentedControl<Value>({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 5 },
   segment: { flexGrow: 1, paddingHorizontal: 10 },
 });

@@ -12,6 +12,7 @@ import { createThemedStyles, useTheme } from '../../theme/theme';
 import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
+import { BottomFade } from './BottomFade';
 
 export function TabBar({
   state,
@@ -24,8 +25,12 @@ export function TabBar({
 
   return (
     <View
-      style={[styles.container, { bottom: Math.max(insets.bottom, CARD_GAP) }]}
+      style={[
+        styles.container,
+        { paddingBottom: Math.max(insets.bottom, CARD_GAP) },
+      ]}
     >
+      <BottomFade />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const { title, tabBarIcon } = descriptors[route.key]?.options ?? {};
@@ -66,8 +71,11 @@ export function TabBar({
 const useStyles = createThemedStyles(colors => ({
   container: {
     position: 'absolute',
-    left: GUTTER,
-    right: GUTTER,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: 20,
+    paddingHorizontal: GUTTER,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

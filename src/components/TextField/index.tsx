@@ -49,6 +49,7 @@ export function TextField({
       <View
         style={[
           styles.frame,
+          Boolean(trailing) && styles.withTrailing,
           isCompact && styles.compact,
           isFocused && styles.focused,
           error !== undefined && styles.invalid,
@@ -98,13 +99,13 @@ const useStyles = createThemedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    paddingLeft: GUTTER,
-    paddingRight: 4,
+    paddingHorizontal: GUTTER,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  withTrailing: { paddingRight: 4 },
   compact: { minHeight: MIN_TOUCH_SIZE + 2, borderRadius: radii.round },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.danger },
@@ -118,9 +119,9 @@ const useStyles = createThemedStyles(colors => ({
     color: colors.text,
   },
   multiline: {
-    minHeight: 112,
-    paddingVertical: 14,
-    paddingRight: 12,
+    minHeight: 88,
+    marginVertical: 12,
+    lineHeight: 22,
     textAlignVertical: 'top',
   },
 }));

@@ -2,14 +2,16 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
   type ToastConfigParams,
 } from 'react-native-toast-message';
 import { useNoticeToasts } from '../../hooks/useNoticeToasts';
+import { useAuthStore } from '../../hooks/useStores';
 import {
+  CARD_GAP,
   GUTTER,
   MAX_CONTENT_WIDTH,
   radii,
@@ -75,20 +77,32 @@ const toastConfig: ToastConfig = {
   info: params => <ToastMessage kind="info" {...params} />,
 };
 
-/** Shows toasts above the tab bar and action bars, so that they cover no main action. */
+/** Shows toasts above the signed-in screens' tab bar and action bars, so that they cover no main action. */
 export function ToastHost(): ReactElement {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isSignedIn = useAuthStore(state => state.account !== null);
   useNoticeToasts();
   return (
-    <Toast
-      config={toastConfig}
-      position="bottom"
-      bottomOffset={insets.bottom + TAB_BAR_HEIGHT + 20}
-    />
+    <View
+      style={[
+        StyleSheet.absoluteFill,
+        styles.host,
+        isSignedIn && styles.aboveBars,
+      ]}
+    >
+      <Toast
+        config={toastConfig}
+        position="bottom"
+        bottomOffset={insets.bottom + CARD_GAP}
+      />
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
+  host: { pointerEvents: 'box-none' },
+  aboveBars: { bottom: TAB_BAR_HEIGHT + 8 },
   container: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,

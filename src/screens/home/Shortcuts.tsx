@@ -46,5 +46,5 @@ export function Shortcuts({
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, paddingVertical: 0, paddingLeft: 12, paddingRight: 2 },
+  card: { flexGrow: 1, paddingVertical: 0, paddingRight: 2 },
 });

@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import {
   buildChoice,
@@ -103,6 +103,28 @@ describe('math', () => {
     );
     expect(scrollView).toHaveProp('horizontal', true);
   });
+
+  it.each([
+    { width: 200, expectedHintCount: 1 },
+    { width: 600, expectedHintCount: 0 },
+  ])(
+    'shows $expectedHintCount swipe hints in a width of $width',
+    async ({ width, expectedHintCount }) => {
+      await openTest([
+        buildQuestion({ stem: '\\[1+2+3+4+5+6+7+8+9+10+11+12\\]' }),
+      ]);
+      const [scrollView] = listHostElements(
+        'RCTScrollView',
+        screen.getByRole('img', { name: /12$/ }),
+      );
+
+      fireEvent(scrollView!, 'layout', { nativeEvent: { layout: { width } } });
+
+      expect(screen.queryAllByText('Swipe to see it all')).toHaveLength(
+        expectedHintCount,
+      );
+    },
+  );
 });
 
 describe('a passage', () => {

@@ -15,12 +15,12 @@ export function BackupStatusRow(): ReactElement {
   const email = useAuthStore(state => state.account?.email ?? '');
   const { status, pendingWriteCount, pendingAnswerCount, requestSync } =
     useSyncStore(state => state);
+  const accountProps = { icon: User, title: email, isTitleSingleLine: true };
 
   if (pendingWriteCount === 0) {
     return (
       <ListRow
-        icon={User}
-        title={email}
+        {...accountProps}
         subtitle={t('settings.backedUp')}
         trailing={<Icon icon={CloudCheck} color="success" />}
       />
@@ -29,8 +29,7 @@ export function BackupStatusRow(): ReactElement {
   if (status === 'syncing') {
     return (
       <ListRow
-        icon={User}
-        title={email}
+        {...accountProps}
         subtitle={t('settings.backingUp')}
         trailing={<ActivityIndicator color={colors.textMuted} />}
       />
@@ -38,8 +37,7 @@ export function BackupStatusRow(): ReactElement {
   }
   return (
     <ListRow
-      icon={User}
-      title={email}
+      {...accountProps}
       subtitle={
         pendingAnswerCount > 0
           ? t('settings.answersPending', { count: pendingAnswerCount })

@@ -38,12 +38,14 @@ export function AccuracyCard({
   return (
     <Card style={styles.card}>
       <CardHeader title={t('statistics.accuracy')}>
-        <SegmentedControl
-          label={t('statistics.range')}
-          options={rangeOptions}
-          value={dayCount}
-          onChange={setDayCount}
-        />
+        <View style={styles.range}>
+          <SegmentedControl
+            label={t('statistics.range')}
+            options={rangeOptions}
+            value={dayCount}
+            onChange={setDayCount}
+          />
+        </View>
       </CardHeader>
       <View onLayout={handleLayout} style={styles.plot}>
         {days.length === 0 && (
@@ -63,6 +65,7 @@ export function AccuracyCard({
 
 const styles = StyleSheet.create({
   card: { gap: 4, paddingTop: 12, paddingBottom: 8 },
+  range: { flexGrow: 1, flexShrink: 1 },
   plot: {
     height: CHART_HEIGHT,
     justifyContent: 'center',

@@ -44,19 +44,29 @@ export function SubjectScreen({
     navigation.navigate('TestSetup', { subjectIds: [subjectId], ...filters });
   }
 
+  const summary = (
+    <>
+      <AppText variant="subtitle" color="onSummaryCard">
+        {stat ? t('common.score', { ...stat }) : t('common.notStarted')}
+      </AppText>
+      <AppText variant="caption" color="onSummaryCardMuted">
+        {t('subject.questionCount', { count: questionCount })}
+      </AppText>
+    </>
+  );
+
   return (
     <Screen>
       <TopBar title={catalog.subjectsById.get(subjectId)?.name} />
       <ScreenScrollView>
         <SummaryCard>
-          <ScoreOverview percent={stat ? computePercentCorrect(stat) : 0}>
-            <AppText variant="subtitle" color="onSummaryCard">
-              {stat ? t('common.score', { ...stat }) : t('common.notStarted')}
-            </AppText>
-            <AppText variant="caption" color="onSummaryCardMuted">
-              {t('subject.questionCount', { count: questionCount })}
-            </AppText>
-          </ScoreOverview>
+          {stat ? (
+            <ScoreOverview percent={computePercentCorrect(stat)}>
+              {summary}
+            </ScoreOverview>
+          ) : (
+            <View>{summary}</View>
+          )}
           <Button
             variant="accent"
             icon={Play}

@@ -10,6 +10,7 @@ import { Card } from '../../components/Card';
 import { Columns } from '../../components/Columns';
 import { Icon } from '../../components/Icon';
 import type { OrderMode } from '../../domain/progressTypes';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { radii } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 
@@ -28,6 +29,7 @@ interface ModePickerProps {
 export function ModePicker({ value, onChange }: ModePickerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
   return (
     <View role="radiogroup" aria-label={t('setup.mode')}>
       <Columns minColumnWidth={135}>
@@ -40,7 +42,7 @@ export function ModePicker({ value, onChange }: ModePickerProps): ReactElement {
             style={[styles.option, mode === value && styles.selected]}
           >
             <View style={styles.name}>
-              <Icon icon={icon} size={17} />
+              {!isNarrow && <Icon icon={icon} size={17} />}
               <AppText variant="label" style={styles.nameText}>
                 {t(`modes.${mode}.name`)}
               </AppText>

@@ -68,16 +68,9 @@ export function TestSetupScreen({
     <Screen>
       <TopBar title={t('setup.title')} />
       <FormScrollView>
-        <CountPicker text={countText} count={count} onChange={setCountText} />
-        <ModePicker value={mode} onChange={setMode} />
-        {topic === undefined ? (
-          <SubjectPicker
-            subjects={catalog.activeSubjects}
-            selection={selection}
-            onChange={setSelection}
-          />
-        ) : (
+        {topic !== undefined && (
           <Callout
+            isOnGradient
             icon={Crosshair}
             message={t('setup.topic', { topic })}
             action={
@@ -86,6 +79,15 @@ export function TestSetupScreen({
                 onPress={() => setTopic(undefined)}
               />
             }
+          />
+        )}
+        <CountPicker text={countText} count={count} onChange={setCountText} />
+        <ModePicker value={mode} onChange={setMode} />
+        {topic === undefined && (
+          <SubjectPicker
+            subjects={catalog.activeSubjects}
+            selection={selection}
+            onChange={setSelection}
           />
         )}
         <DifficultyPicker value={difficultyBand} onChange={setDifficultyBand} />
