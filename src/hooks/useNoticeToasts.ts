@@ -1,13 +1,15 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../utils/toast';
-import { useNoticeStore } from './useStores';
+import { useAuthStore, useNoticeStore } from './useStores';
 
 /** Shows the notices that background work raises. Simultaneous notices share one toast. */
 export function useNoticeToasts(): void {
   const { t } = useTranslation();
   const notices = useNoticeStore(state => state.notices);
   const clearNotices = useNoticeStore(state => state.clearNotices);
+  // The welcome screen's buttons occupy the bottom edge.
+  const position = useAuthStore(state => (state.account ? 'bottom' : 'top'));
 
   useEffect(() => {
     if (notices.length > 0) {
@@ -17,5 +19,5 @@ export function useNoticeToasts(): void {
       );
       clearNotices();
     }
-  }, [notices, clearNotices, t]);
+  }, [notices, clearNotices, position, t]);
 }

@@ -10,10 +10,15 @@ export interface ToastAction {
   onPress: () => void;
 }
 
+interface ToastOptions {
+  action?: ToastAction;
+  position?: 'top' | 'bottom';
+}
+
 export function showToast(
   kind: ToastKind,
   message: string,
-  action?: ToastAction,
+  { action, position = 'bottom' }: ToastOptions = {},
 ): void {
   // Android's keyboard covers a toast. An info toast comes from background work, and must not interrupt typing.
   if (kind !== 'info') {
@@ -22,6 +27,7 @@ export function showToast(
   Toast.show({
     type: kind,
     text1: message,
+    position,
     props: { action },
     visibilityTime: VISIBILITY_TIME_MS,
   });

@@ -93,7 +93,7 @@ export function ToastHost(): ReactElement {
     >
       <Toast
         config={toastConfig}
-        position="bottom"
+        topOffset={insets.top + CARD_GAP}
         bottomOffset={insets.bottom + CARD_GAP}
       />
     </View>

@@ -52,8 +52,10 @@ export function FavouritesScreen({
     const isSaved = await saveChange(() => setFavourite(questionId, false));
     if (isSaved) {
       showToast('success', t('favourites.removed'), {
-        label: t('favourites.undo'),
-        onPress: () => saveChange(() => setFavourite(questionId, true)),
+        action: {
+          label: t('favourites.undo'),
+          onPress: () => saveChange(() => setFavourite(questionId, true)),
+        },
       });
     }
     return isSaved;
