@@ -61,6 +61,7 @@ export function buildStats(
     overall: { answered: 0, correct: 0 },
     questionStats: new Map(),
     subjectStats: new Map(),
+    subjectDurations: new Map(),
     dailyTallies: new Map(),
     ...overrides,
   };

@@ -5,6 +5,7 @@ import { computeNextMastery, INITIAL_MASTERY } from './mastery';
 import type {
   Answer,
   AnswerRecord,
+  DurationTotal,
   ProgressStats,
   QuestionStat,
   SubjectStat,
@@ -43,6 +44,7 @@ export class StatsAccumulator {
   private overall = EMPTY_TALLY;
   private readonly questionStats = new Map<string, QuestionStat>();
   private readonly subjectStats = new Map<string, SubjectStat>();
+  private readonly subjectDurations = new Map<string, DurationTotal>();
   private readonly dailyTallies = new Map<string, Tally>();
 
   static fromSessions(
@@ -69,6 +71,7 @@ export class StatsAccumulator {
     const question = catalog.questionsById.get(questionId);
     if (question) {
       this.updateSubjectStat(question.subjectId, correct);
+      this.updateSubjectDuration(question.subjectId, answer);
     }
   }
 
@@ -78,6 +81,7 @@ export class StatsAccumulator {
       overall: this.overall,
       questionStats: createMapView(this.questionStats),
       subjectStats: createMapView(this.subjectStats),
+      subjectDurations: createMapView(this.subjectDurations),
       dailyTallies: createMapView(this.dailyTallies),
     };
   }
@@ -107,4 +111,25 @@ export class StatsAccumulator {
       mastery: computeNextMastery(stat?.mastery ?? INITIAL_MASTERY, correct),
     });
   }
+
+  private updateSubjectDuration(
+    subjectId: string,
+    { durationMs }: Answer,
+  ): void {
+    if (durationMs === null) {
+      return;
+    }
+    const total = this.subjectDurations.get(subjectId);
+    this.subjectDurations.set(subjectId, {
+      answerCount: (total?.answerCount ?? 0) + 1,
+      durationMs: (total?.durationMs ?? 0) + durationMs,
+    });
+  }
+}
+
+export function computeStats(
+  sessions: Iterable<TestSession>,
+  catalog: Catalog,
+): ProgressStats {
+  return StatsAccumulator.fromSessions(sessions, catalog).getStats();
 }

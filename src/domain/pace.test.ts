@@ -5,6 +5,7 @@ import {
 } from '../../dev/testing/contentBuilders';
 import { buildItem, buildSession } from '../../dev/testing/progressBuilders';
 import { computePace } from './pace';
+import { computeStats } from './StatsAccumulator';
 
 function computeSectionPace(section, durations) {
   const question = buildQuestion();
@@ -15,7 +16,7 @@ function computeSectionPace(section, durations) {
   const sessions = durations.map(durationMs =>
     buildSession({ items: [buildItem(question, { durationMs })] }),
   );
-  return computePace(sessions, catalog);
+  return computePace(computeStats(sessions, catalog), catalog);
 }
 
 it.each([
@@ -33,4 +34,25 @@ it('omits a section without timed answers', () => {
 
 it('omits the writing section', () => {
   expect(computeSectionPace('writing', [40_000])).toEqual([]);
+});
+
+it('averages the answers of all subjects in a section', () => {
+  const subjectIds = ['algebra', 'geometry'];
+  const questions = subjectIds.map(subjectId => buildQuestion({ subjectId }));
+  const catalog = buildCatalog({
+    subjects: subjectIds.map(id =>
+      buildSubject({ id, section: 'quantitative' }),
+    ),
+    questions,
+  });
+  const session = buildSession({
+    items: [
+      buildItem(questions[0], { durationMs: 40_000 }),
+      buildItem(questions[1], { durationMs: 60_000 }),
+    ],
+  });
+
+  const [pace] = computePace(computeStats([session], catalog), catalog);
+
+  expect(pace.averageDurationMs).toBe(50_000);
 });

@@ -1,6 +1,5 @@
-import { findQuestionSubject } from './catalog';
 import type { Catalog } from './contentTypes';
-import type { TestSession } from './progressTypes';
+import type { ProgressStats } from './progressTypes';
 
 const PACED_SECTIONS = ['verbal', 'quantitative'] as const;
 
@@ -15,21 +14,18 @@ export interface SectionPace {
 
 /** Returns the pace of each section that has timed answers. */
 export function computePace(
-  sessions: Iterable<TestSession>,
+  { subjectDurations }: ProgressStats,
   catalog: Catalog,
 ): SectionPace[] {
   const totals = {
     verbal: { answerCount: 0, durationMs: 0 },
     quantitative: { answerCount: 0, durationMs: 0 },
   };
-  for (const session of sessions) {
-    for (const { questionId, answer } of session.items) {
-      const durationMs = answer?.durationMs ?? null;
-      const section = findQuestionSubject(questionId, catalog)?.section;
-      if (durationMs !== null && section && section !== 'writing') {
-        totals[section].answerCount += 1;
-        totals[section].durationMs += durationMs;
-      }
+  for (const [subjectId, { answerCount, durationMs }] of subjectDurations) {
+    const section = catalog.subjectsById.get(subjectId)?.section;
+    if (section && section !== 'writing') {
+      totals[section].answerCount += answerCount;
+      totals[section].durationMs += durationMs;
     }
   }
   return PACED_SECTIONS.filter(section => totals[section].answerCount > 0).map(

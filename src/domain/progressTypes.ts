@@ -53,6 +53,12 @@ export interface SubjectStat extends Tally {
   mastery: number;
 }
 
+/** The total of the answers that were timed. */
+export interface DurationTotal {
+  answerCount: number;
+  durationMs: number;
+}
+
 export interface QuestionStat {
   seenCount: number;
   correctCount: number;
@@ -66,6 +72,7 @@ export interface ProgressStats {
   overall: Tally;
   questionStats: ReadonlyMap<string, QuestionStat>;
   subjectStats: ReadonlyMap<string, SubjectStat>;
+  subjectDurations: ReadonlyMap<string, DurationTotal>;
   /** Keyed by localDate. */
   dailyTallies: ReadonlyMap<string, Tally>;
 }

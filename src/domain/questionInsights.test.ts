@@ -26,8 +26,12 @@ it('counts each seen active question once', () => {
 });
 
 it('lists the missed active questions, most missed first', () => {
-  expect(listMostMissedQuestions(catalog, stats)).toEqual([
+  expect(listMostMissedQuestions(catalog, stats, 20)).toEqual([
     missedTwice,
     missedOnce,
   ]);
+});
+
+it('keeps the most missed questions when count is below their number', () => {
+  expect(listMostMissedQuestions(catalog, stats, 1)).toEqual([missedTwice]);
 });

@@ -51,7 +51,10 @@ function indexQuestion(
 
 export function buildSearchIndex(catalog: Catalog): SearchIndex {
   const passageTextsById = new Map(
-    [...catalog.passagesById].map(([id, { text }]) => [id, normalizeText(text)]),
+    [...catalog.passagesById].map(([id, { text }]) => [
+      id,
+      normalizeText(text),
+    ]),
   );
   return {
     questions: catalog.activeQuestions.map(question =>
@@ -80,7 +83,10 @@ function findMatches<Item>(
       primaryMatches.push(item);
     } else if (
       terms.every(
-        term => primaryText.includes(term) || secondaryText.includes(term) || passageText?.includes(term),
+        term =>
+          primaryText.includes(term) ||
+          secondaryText.includes(term) ||
+          passageText?.includes(term),
       )
     ) {
       secondaryMatches.push(item);

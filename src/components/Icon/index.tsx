@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
@@ -12,13 +12,13 @@ interface IconProps {
   isFilled?: boolean;
 }
 
-export function Icon({
+export const Icon = memo(function IconContent({
   icon: Glyph,
   color = 'text',
   size = 20,
   strokeWidth = 2,
   isFilled = false,
-}: IconProps): ReactElement {
+}: IconProps) {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
@@ -30,4 +30,4 @@ export function Icon({
       />
     </View>
   );
-}
+});

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Choice, Question } from '../../domain/contentTypes';
 import { AppText } from '../AppText';
-import { ChoiceRow, type ChoiceGrade } from './ChoiceRow';
+import { type ChoiceActions, ChoiceRow, type ChoiceGrade } from './ChoiceRow';
 
 const BLANK_NUMERALS = ['i', 'ii', 'iii'];
 
@@ -15,8 +15,7 @@ export interface ChoiceListProps {
   /** Absent when the choices are read-only. */
   editing?: {
     struckOutChoiceIds: readonly string[];
-    pickChoice: (choiceId: string) => void;
-    toggleStrikeOut: (choiceId: string) => void;
+    actions: ChoiceActions;
   };
 }
 
@@ -57,17 +56,13 @@ export function ChoiceList({
     return (
       <ChoiceRow
         key={id}
+        choiceId={id}
         text={text}
         role={isMultiSelect ? 'checkbox' : 'radio'}
         isPicked={pickedChoiceIds.includes(id)}
         isStruckOut={editing?.struckOutChoiceIds.includes(id) ?? false}
         grade={isGraded ? getGrade(question, id, pickedChoiceIds) : null}
-        actions={
-          editing && {
-            pick: () => editing.pickChoice(id),
-            toggleStrikeOut: () => editing.toggleStrikeOut(id),
-          }
-        }
+        actions={editing?.actions}
       />
     );
   }

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { parseInlineText } from '../../domain/richText/parseRichText';
@@ -14,14 +14,20 @@ import { Touchable } from '../Touchable';
 
 export type ChoiceGrade = 'correct' | 'incorrect' | 'omitted';
 
+export interface ChoiceActions {
+  pickChoice: (choiceId: string) => void;
+  toggleStrikeOut: (choiceId: string) => void;
+}
+
 interface ChoiceRowProps {
+  choiceId: string;
   text: string;
   role: 'radio' | 'checkbox';
   isPicked: boolean;
   isStruckOut: boolean;
   grade: ChoiceGrade | null;
   /** Absent when the choice is read-only. */
-  actions?: { pick: () => void; toggleStrikeOut: () => void };
+  actions?: ChoiceActions;
 }
 
 function getMarkState(grade: ChoiceGrade | null, isPicked: boolean): MarkState {
@@ -31,14 +37,15 @@ function getMarkState(grade: ChoiceGrade | null, isPicked: boolean): MarkState {
   return grade === 'incorrect' ? 'incorrect' : 'correct';
 }
 
-export function ChoiceRow({
+export const ChoiceRow = memo(function ChoiceRowContent({
+  choiceId,
   text,
   role,
   isPicked,
   isStruckOut,
   grade,
   actions,
-}: ChoiceRowProps): ReactElement {
+}: ChoiceRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const spans = useMemo(() => parseInlineText(text), [text]);
@@ -52,6 +59,7 @@ export function ChoiceRow({
     grade && t(`question.spokenGrades.${grade}`),
     isStruckOut && t('question.struckOut'),
   ];
+  const toggleStrikeOut = actions && (() => actions.toggleStrikeOut(choiceId));
 
   return (
     <Touchable
@@ -59,8 +67,8 @@ export function ChoiceRow({
       aria-label={labelParts.filter(Boolean).join(', ')}
       aria-checked={isPicked}
       disabled={!actions}
-      onPress={actions?.pick}
-      onLongPress={actions?.toggleStrikeOut}
+      onPress={actions && (() => actions.pickChoice(choiceId))}
+      onLongPress={toggleStrikeOut}
       accessibilityActions={
         actions && [
           {
@@ -71,7 +79,7 @@ export function ChoiceRow({
           },
         ]
       }
-      onAccessibilityAction={actions?.toggleStrikeOut}
+      onAccessibilityAction={toggleStrikeOut}
       style={[
         styles.choice,
         styles[markState],
@@ -102,7 +110,7 @@ export function ChoiceRow({
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   choice: {

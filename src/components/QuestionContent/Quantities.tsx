@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Comparison } from '../../domain/contentTypes';
@@ -42,7 +42,10 @@ function Quantity({
   );
 }
 
-export function Quantities({ quantityA, quantityB }: Comparison): ReactElement {
+export const Quantities = memo(function QuantitiesContent({
+  quantityA,
+  quantityB,
+}: Comparison) {
   const { t } = useTranslation();
   const contentWidth = Math.max(
     MIN_TEXT_WIDTH,
@@ -54,7 +57,7 @@ export function Quantities({ quantityA, quantityB }: Comparison): ReactElement {
       <Quantity label={t('question.quantityB')} source={quantityB} />
     </Columns>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import { type ReactElement, useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ScrollView,
@@ -20,7 +20,11 @@ import { RichText } from '../RichText';
 const WINDOW_HEIGHT_RATIO = 0.3;
 
 /** A passage that stays in place, with its own scroll position, while the question scrolls. */
-export function PassagePane({ text }: { text: string }): ReactElement {
+export const PassagePane = memo(function PassagePaneContent({
+  text,
+}: {
+  text: string;
+}) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const [isCollapsed, setIsCollapsed] = useState(false);
@@ -70,7 +74,7 @@ export function PassagePane({ text }: { text: string }): ReactElement {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pane: {

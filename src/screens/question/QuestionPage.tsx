@@ -1,8 +1,9 @@
 import Strikethrough from 'lucide-react-native/icons/strikethrough';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { Callout } from '../../components/Callout';
+import { DeferredMount } from '../../components/DeferredMount';
 import { ExplanationCard } from '../../components/ExplanationCard';
 import { QuestionContent } from '../../components/QuestionContent';
 import { QuestionLayout } from '../../components/QuestionLayout';
@@ -82,15 +83,18 @@ export function QuestionPage({
     }
   }
 
-  const editing = {
-    struckOutChoiceIds: draft.struckOutChoiceIds,
-    pickChoice: (choiceId: string) =>
-      setDraft(current => pickChoice(current, question, choiceId)),
-    toggleStrikeOut: (choiceId: string) => {
-      playHaptic('selection');
-      setDraft(current => toggleStrikeOut(current, choiceId));
-    },
-  };
+  const actions = useMemo(
+    () => ({
+      pickChoice: (choiceId: string) =>
+        setDraft(current => pickChoice(current, question, choiceId)),
+      toggleStrikeOut: (choiceId: string) => {
+        playHaptic('selection');
+        setDraft(current => toggleStrikeOut(current, choiceId));
+      },
+    }),
+    [playHaptic, question],
+  );
+  const editing = { struckOutChoiceIds: draft.struckOutChoiceIds, actions };
 
   return (
     <>
@@ -119,9 +123,11 @@ export function QuestionPage({
           editing={answer ? undefined : editing}
         />
         {answer && (
-          <SlideIn onLayout={handleExplanationLayout}>
-            <ExplanationCard question={question} answer={answer} />
-          </SlideIn>
+          <DeferredMount>
+            <SlideIn onLayout={handleExplanationLayout}>
+              <ExplanationCard question={question} answer={answer} />
+            </SlideIn>
+          </DeferredMount>
         )}
       </QuestionLayout>
       {answer ? (

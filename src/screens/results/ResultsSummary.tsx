@@ -15,6 +15,7 @@ import { compareWithAverage } from '../../domain/compareWithAverage';
 import { computePace } from '../../domain/pace';
 import type { Tally, TestSession } from '../../domain/progressTypes';
 import { summarizeSession } from '../../domain/sessionSummary';
+import { computeStats } from '../../domain/StatsAccumulator';
 import { useContentStore, useProgressStore } from '../../hooks/useStores';
 import { formatDuration } from '../../utils/formatting';
 
@@ -86,7 +87,9 @@ export function ResultsSummary({
           <AccuracyBar key={subject.id} label={subject.name} tally={tally} />
         ))}
       </Card>
-      <PaceCard paces={computePace([session], catalog)} />
+      <PaceCard
+        paces={computePace(computeStats([session], catalog), catalog)}
+      />
     </>
   );
 }

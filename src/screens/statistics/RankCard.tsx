@@ -1,5 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -57,13 +57,13 @@ function LockedRank({
   );
 }
 
-function Percentile({
+const Percentile = memo(function PercentileContent({
   percentile,
   peerCount,
 }: {
   percentile: number;
   peerCount: number;
-}): ReactElement {
+}) {
   const { t } = useTranslation();
   return (
     <>
@@ -94,7 +94,7 @@ function Percentile({
       )}
     </>
   );
-}
+});
 
 export function RankCard({
   answeredCount,

@@ -3,6 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { DeferredMount } from '../../components/DeferredMount';
 import { EmptyState } from '../../components/EmptyState';
 import { NewTestButton } from '../../components/NewTestButton';
 import { PaceCard } from '../../components/PaceCard';
@@ -32,7 +33,7 @@ function MostMissedList({ stats }: { stats: ProgressStats }): ReactElement {
   const navigation = useNavigation();
   const catalog = useContentStore(state => state.catalog);
   const questions = useMemo(
-    () => listMostMissedQuestions(catalog, stats).slice(0, MOST_MISSED_COUNT),
+    () => listMostMissedQuestions(catalog, stats, MOST_MISSED_COUNT),
     [catalog, stats],
   );
 
@@ -66,7 +67,7 @@ function MostMissedList({ stats }: { stats: ProgressStats }): ReactElement {
 
 function StatisticsContent(): ReactElement {
   const { t } = useTranslation();
-  const { sessions, stats } = useFocusedProgress();
+  const { stats } = useFocusedProgress();
   const catalog = useContentStore(state => state.catalog);
 
   if (stats.overall.answered === 0) {
@@ -86,10 +87,12 @@ function StatisticsContent(): ReactElement {
       <AccuracyCard stats={stats} />
       <SubjectHighlights stats={stats} />
       <MasteryCard stats={stats} />
-      <PaceCard paces={computePace(sessions.values(), catalog)} />
-      <PastTestsLink />
-      <SectionTitle>{t('statistics.mostMissed')}</SectionTitle>
-      <MostMissedList stats={stats} />
+      <DeferredMount>
+        <PaceCard paces={computePace(stats, catalog)} />
+        <PastTestsLink />
+        <SectionTitle>{t('statistics.mostMissed')}</SectionTitle>
+        <MostMissedList stats={stats} />
+      </DeferredMount>
     </>
   );
 }
