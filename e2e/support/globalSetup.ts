@@ -7,15 +7,19 @@ import { stopServer } from '../../dev/testing/integration/serverProcess';
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 
-/** Serves a development build, because React logs its warnings only in that build. */
-async function startPreview(outputDirectory: string): Promise<PreviewServer> {
+type BuildMode = 'development' | 'production';
+
+async function startPreview(
+  mode: BuildMode,
+  outputDirectory: string,
+): Promise<PreviewServer> {
   Object.assign(process.env, {
-    NODE_ENV: 'development',
+    NODE_ENV: mode,
     VITE_API_URL: process.env.INTEGRATION_API_URL,
   });
   const config = {
     configFile: path.join(ROOT_DIRECTORY, 'dev/preview/vite.config.mts'),
-    mode: 'development',
+    mode,
     logLevel: 'error',
     build: { outDir: outputDirectory, minify: false },
     preview: { port: 0 },
@@ -25,7 +29,9 @@ async function startPreview(outputDirectory: string): Promise<PreviewServer> {
 }
 
 /** Starts the API and the preview, and returns the function that stops them. */
-export default async function setUpServers(): Promise<() => Promise<void>> {
+export async function startServers(
+  mode: BuildMode,
+): Promise<() => Promise<void>> {
   await setUpServer(path.join(ROOT_DIRECTORY, 'content'));
   const outputDirectory = await mkdtemp(
     path.join(tmpdir(), 'quartile-preview-'),
@@ -39,11 +45,16 @@ export default async function setUpServers(): Promise<() => Promise<void>> {
   }
 
   try {
-    previewServer = await startPreview(outputDirectory);
+    previewServer = await startPreview(mode, outputDirectory);
   } catch (error) {
     await tearDownServers();
     throw error;
   }
   process.env.PREVIEW_URL = previewServer.resolvedUrls?.local[0];
   return tearDownServers;
+}
+
+/** Tests use a development build, because React logs its warnings only in that build. */
+export default function setUpServers(): Promise<() => Promise<void>> {
+  return startServers('development');
 }
