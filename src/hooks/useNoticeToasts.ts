@@ -16,6 +16,7 @@ export function useNoticeToasts(): void {
       showToast(
         'info',
         notices.map(notice => t(`notices.${notice}`)).join('\n'),
+        { position },
       );
       clearNotices();
     }
