@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { computePercentCorrect } from '../../domain/accuracy';
 import type { Tally } from '../../domain/progressTypes';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { ColorName } from '../../theme/colors';
 import { AppText } from '../AppText';
 import { ProgressBar } from '../ProgressBar';
@@ -33,6 +34,7 @@ export function AccuracyBar({
   onPress,
 }: AccuracyBarProps): ReactElement {
   const { t } = useTranslation();
+  const isSingleRow = !useIsLargeText();
   const isStarted = tally.answered > 0;
   const percent = computePercentCorrect(tally);
   const caption = isStarted
@@ -41,8 +43,11 @@ export function AccuracyBar({
 
   const content = (
     <>
-      <View style={styles.labels}>
-        <AppText variant="smallLabel" style={styles.name}>
+      <View style={isSingleRow && styles.labelRow}>
+        <AppText
+          variant="smallLabel"
+          style={[styles.name, isSingleRow && styles.nameInRow]}
+        >
           {label}
         </AppText>
         <View style={styles.figures}>
@@ -73,15 +78,15 @@ export function AccuracyBar({
 
 const styles = StyleSheet.create({
   row: { gap: 8, paddingVertical: 7 },
-  labels: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
-  name: { flex: 1, fontSize: 14 },
+  labelRow: { flexDirection: 'row', alignItems: 'flex-end', gap: 8 },
+  name: { fontSize: 14 },
+  nameInRow: { flex: 1 },
   figures: {
-    maxWidth: '55%',
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'flex-end',
+    justifyContent: 'space-between',
     columnGap: 8,
   },
   percent: { minWidth: 34 },
-  caption: { flexShrink: 1, textAlign: 'right' },
+  caption: { flexShrink: 1 },
 });

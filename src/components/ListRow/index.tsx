@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { IconTile } from '../IconTile';
@@ -30,9 +31,10 @@ export function ListRow({
     <Icon icon={ChevronRight} color="textMuted" size={18} />
   ),
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      <IconTile icon={icon} isDestructive={isDestructive} />
+      {!isLargeText && <IconTile icon={icon} isDestructive={isDestructive} />}
       <View style={styles.text}>
         <AppText
           variant="label"
