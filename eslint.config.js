@@ -1,7 +1,14 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 
 /** From the top layer to the bottom layer. A layer imports only from layers below it. */
-const LAYERS = ['screens', 'components', 'hooks', 'store', 'services', 'domain'];
+const LAYERS = [
+  'screens',
+  'components',
+  'hooks',
+  'store',
+  'services',
+  'domain',
+];
 const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx'];
 const HERMES_MESSAGE = 'Hermes does not implement this built-in.';
 
