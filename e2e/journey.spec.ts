@@ -66,7 +66,7 @@ test('a new user signs up, takes a test, retakes the missed questions and sees t
   await test.step('find the answers on the server', async () => {
     const account = await TestAccount.logIn(credentials);
     await expect
-      .poll(() => account.fetchOverallTally())
+      .poll(() => account.fetchOverallScore())
       .toEqual({ answered: 13, correct: 10 });
   });
 });

@@ -46,7 +46,7 @@ test('the time spent on an answer is compared with the exam pace and synced', as
     getVisibleText(page, /^\d:\d\d over the exam’s 1:30$/),
   ).toBeVisible();
   await expect
-    .poll(() => account.fetchOverallTally())
+    .poll(() => account.fetchOverallScore())
     .toMatchObject({ answered: 1 });
   const { sessions } = await account.api.getProgress(0);
   expect(sessions[0]?.items[0]?.durationMs).toBeGreaterThanOrEqual(elapsedMs);

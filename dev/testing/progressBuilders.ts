@@ -62,7 +62,7 @@ export function buildStats(
     questionStats: new Map(),
     subjectStats: new Map(),
     subjectDurations: new Map(),
-    dailyTallies: new Map(),
+    dailyScores: new Map(),
     ...overrides,
   };
 }

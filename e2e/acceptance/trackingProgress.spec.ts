@@ -76,7 +76,7 @@ test('a test completed offline shows its results, and the server stats match aft
   await startTest(page, { subject: 'Algebra', count: 3 });
   await completeTest(page, bank, ['correct', 'incorrect', 'correct']);
   await expect(getHeading(page, '2 of 3')).toBeVisible();
-  expect(await account.fetchOverallTally()).toEqual({
+  expect(await account.fetchOverallScore()).toEqual({
     answered: 0,
     correct: 0,
   });
@@ -143,7 +143,7 @@ test('Reset my history sets the stats to zero and keeps the favourites', async (
   await expect(getHeading(page, EMPTY_HOME_TITLE)).toBeVisible();
   await expect(getRow(page, 'Favourites')).toContainText('2 flagged');
   await expect
-    .poll(() => account.fetchOverallTally())
+    .poll(() => account.fetchOverallScore())
     .toEqual({ answered: 0, correct: 0 });
   expect(await account.api.getProgress(0)).toMatchObject({
     favourites: [{ favourite: true }, { favourite: true }],

@@ -6,7 +6,7 @@ import { buildItem, buildSession } from '../../dev/testing/progressBuilders';
 import type { Question } from '../../src/domain/contentTypes';
 import { MAX_QUESTION_COUNT } from '../../src/domain/limits';
 import { toLocalDate } from '../../src/domain/localDate';
-import type { Answer, Tally } from '../../src/domain/progressTypes';
+import type { Answer, Score } from '../../src/domain/progressTypes';
 import type { Api, Schemas } from '../../src/services/api/Api';
 import {
   toAnswerRequest,
@@ -111,7 +111,7 @@ export class TestAccount {
       .flatMap(session => session.items.map(item => item.questionId));
   }
 
-  async fetchOverallTally(): Promise<Tally> {
+  async fetchOverallScore(): Promise<Score> {
     const { subjectStats } = await this.api.getStats();
     return {
       answered: subjectStats.reduce((total, stat) => total + stat.answered, 0),

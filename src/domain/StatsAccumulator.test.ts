@@ -70,7 +70,7 @@ it('groups answers by their stored localDate', () => {
     ]),
   );
 
-  expect(Object.fromEntries(stats.dailyTallies)).toEqual({
+  expect(Object.fromEntries(stats.dailyScores)).toEqual({
     '2026-03-09': { answered: 1, correct: 1 },
     '2026-03-11': { answered: 1, correct: 0 },
   });

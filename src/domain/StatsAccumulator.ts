@@ -1,4 +1,4 @@
-import { EMPTY_TALLY, incrementTally } from './accuracy';
+import { EMPTY_SCORE, incrementScore } from './accuracy';
 import { compareStrings, createMapView } from './collections';
 import type { Catalog } from './contentTypes';
 import { computeNextMastery, INITIAL_MASTERY } from './mastery';
@@ -9,7 +9,7 @@ import type {
   ProgressStats,
   QuestionStat,
   SubjectStat,
-  Tally,
+  Score,
   TestSession,
 } from './progressTypes';
 
@@ -41,11 +41,11 @@ function listAnswersInOrder(sessions: Iterable<TestSession>): AnswerRecord[] {
 /** Derives ProgressStats from answers. Adding an answer takes constant time. */
 export class StatsAccumulator {
   latestAnsweredAt: string | null = null;
-  private overall = EMPTY_TALLY;
+  private overall = EMPTY_SCORE;
   private readonly questionStats = new Map<string, QuestionStat>();
   private readonly subjectStats = new Map<string, SubjectStat>();
   private readonly subjectDurations = new Map<string, DurationTotal>();
-  private readonly dailyTallies = new Map<string, Tally>();
+  private readonly dailyScores = new Map<string, Score>();
 
   static fromSessions(
     sessions: Iterable<TestSession>,
@@ -62,10 +62,10 @@ export class StatsAccumulator {
   addAnswer({ questionId, answer }: AnswerRecord, catalog: Catalog): void {
     const { answeredAt, correct, localDate } = answer;
     this.latestAnsweredAt = answeredAt;
-    this.overall = incrementTally(this.overall, correct);
-    this.dailyTallies.set(
+    this.overall = incrementScore(this.overall, correct);
+    this.dailyScores.set(
       localDate,
-      incrementTally(this.dailyTallies.get(localDate) ?? EMPTY_TALLY, correct),
+      incrementScore(this.dailyScores.get(localDate) ?? EMPTY_SCORE, correct),
     );
     this.updateQuestionStat(questionId, answer);
     const question = catalog.questionsById.get(questionId);
@@ -82,7 +82,7 @@ export class StatsAccumulator {
       questionStats: createMapView(this.questionStats),
       subjectStats: createMapView(this.subjectStats),
       subjectDurations: createMapView(this.subjectDurations),
-      dailyTallies: createMapView(this.dailyTallies),
+      dailyScores: createMapView(this.dailyScores),
     };
   }
 
@@ -104,10 +104,10 @@ export class StatsAccumulator {
 
   private updateSubjectStat(subjectId: string, correct: boolean): void {
     const stat = this.subjectStats.get(subjectId);
-    const tally = incrementTally(stat ?? EMPTY_TALLY, correct);
+    const score = incrementScore(stat ?? EMPTY_SCORE, correct);
     this.subjectStats.set(subjectId, {
-      answered: tally.answered,
-      correct: tally.correct,
+      answered: score.answered,
+      correct: score.correct,
       mastery: computeNextMastery(stat?.mastery ?? INITIAL_MASTERY, correct),
     });
   }

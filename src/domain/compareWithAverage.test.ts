@@ -10,7 +10,7 @@ it('leaves the test out of the average that it is compared with', () => {
 });
 
 it('has no comparison for the only test', () => {
-  const tally = { answered: 10, correct: 8 };
+  const score = { answered: 10, correct: 8 };
 
-  expect(compareWithAverage(tally, tally)).toBeNull();
+  expect(compareWithAverage(score, score)).toBeNull();
 });

@@ -1,19 +1,19 @@
 import { computePercentCorrect } from './accuracy';
-import type { Tally } from './progressTypes';
+import type { Score } from './progressTypes';
 
 /**
  * The percentage points by which a test exceeds the user's other answers, or null when there are none.
- * `overallTally` includes the test's own answers.
+ * `overallScore` includes the test's own answers.
  */
 export function compareWithAverage(
-  testTally: Tally,
-  overallTally: Tally,
+  testScore: Score,
+  overallScore: Score,
 ): number | null {
-  const otherTally = {
-    answered: overallTally.answered - testTally.answered,
-    correct: overallTally.correct - testTally.correct,
+  const otherScore = {
+    answered: overallScore.answered - testScore.answered,
+    correct: overallScore.correct - testScore.correct,
   };
-  return otherTally.answered > 0
-    ? computePercentCorrect(testTally) - computePercentCorrect(otherTally)
+  return otherScore.answered > 0
+    ? computePercentCorrect(testScore) - computePercentCorrect(otherScore)
     : null;
 }

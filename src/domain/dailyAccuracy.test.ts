@@ -2,7 +2,7 @@ import { buildStats } from '../../dev/testing/progressBuilders';
 import { listDailyAccuracy } from './dailyAccuracy';
 
 const stats = buildStats({
-  dailyTallies: new Map([
+  dailyScores: new Map([
     ['2026-03-10', { answered: 3, correct: 2 }],
     ['2026-03-03', { answered: 1, correct: 0 }],
     ['2026-03-04', { answered: 2, correct: 2 }],

@@ -18,11 +18,11 @@ export function listDailyAccuracy(
   dayCount: number | null,
 ): DailyAccuracy[] {
   const firstDate = dayCount === null ? '' : subtractDays(today, dayCount - 1);
-  return [...stats.dailyTallies]
+  return [...stats.dailyScores]
     .filter(([localDate]) => localDate >= firstDate)
-    .map(([localDate, tally]) => ({
+    .map(([localDate, score]) => ({
       localDate,
-      percent: computePercentCorrect(tally),
+      percent: computePercentCorrect(score),
     }))
     .sort((left, right) => compareStrings(left.localDate, right.localDate));
 }

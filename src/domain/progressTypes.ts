@@ -44,12 +44,12 @@ export interface AnswerRecord {
   answer: Answer;
 }
 
-export interface Tally {
+export interface Score {
   answered: number;
   correct: number;
 }
 
-export interface SubjectStat extends Tally {
+export interface SubjectStat extends Score {
   mastery: number;
 }
 
@@ -69,12 +69,12 @@ export interface QuestionStat {
 
 /** Derived from the sessions. The maps have no entry for a key without answers. */
 export interface ProgressStats {
-  overall: Tally;
+  overall: Score;
   questionStats: ReadonlyMap<string, QuestionStat>;
   subjectStats: ReadonlyMap<string, SubjectStat>;
   subjectDurations: ReadonlyMap<string, DurationTotal>;
   /** Keyed by localDate. */
-  dailyTallies: ReadonlyMap<string, Tally>;
+  dailyScores: ReadonlyMap<string, Score>;
 }
 
 export interface RankSnapshot {

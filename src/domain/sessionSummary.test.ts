@@ -8,7 +8,7 @@ const catalog = buildCatalog({
   questions: [algebraQuestion, geometryQuestion],
 });
 
-it('tallies the answers overall and by subject, in display order', () => {
+it('scores the answers overall and by subject, in display order', () => {
   const items = [
     buildItem(geometryQuestion, { correct: false }),
     buildItem(algebraQuestion, { correct: true }),
@@ -17,9 +17,9 @@ it('tallies the answers overall and by subject, in display order', () => {
 
   expect(summarizeSession(buildSession({ items }), catalog)).toMatchObject({
     overall: { answered: 2, correct: 1 },
-    subjectTallies: [
-      { subject: { id: 'algebra' }, tally: { answered: 1, correct: 1 } },
-      { subject: { id: 'geometry' }, tally: { answered: 1, correct: 0 } },
+    subjectScores: [
+      { subject: { id: 'algebra' }, score: { answered: 1, correct: 1 } },
+      { subject: { id: 'geometry' }, score: { answered: 1, correct: 0 } },
     ],
   });
 });

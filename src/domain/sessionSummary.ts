@@ -1,19 +1,19 @@
 import { findQuestionSubject } from './catalog';
 import { groupByKey } from './collections';
 import type { Catalog } from './contentTypes';
-import type { Tally, TestItem, TestSession } from './progressTypes';
-import type { SubjectTally } from './subjectInsights';
+import type { Score, TestItem, TestSession } from './progressTypes';
+import type { SubjectScore } from './subjectStatistics';
 
 interface SessionSummary {
-  overall: Tally;
+  overall: Score;
   /** In the subjects' display order. */
-  subjectTallies: SubjectTally[];
+  subjectScores: SubjectScore[];
   /** Both durations are null when no answer was timed. */
   totalDurationMs: number | null;
   averageDurationMs: number | null;
 }
 
-function tallyItems(answeredItems: TestItem[]): Tally {
+function computeScore(answeredItems: TestItem[]): Score {
   return {
     answered: answeredItems.length,
     correct: answeredItems.filter(item => item.answer?.correct).length,
@@ -37,10 +37,10 @@ export function summarizeSession(
   );
   const isTimed = durations.length > 0;
   return {
-    overall: tallyItems(answeredItems),
-    subjectTallies: [...itemsBySubject]
+    overall: computeScore(answeredItems),
+    subjectScores: [...itemsBySubject]
       .flatMap(([subject, items]) =>
-        subject ? [{ subject, tally: tallyItems(items) }] : [],
+        subject ? [{ subject, score: computeScore(items) }] : [],
       )
       .sort((left, right) => left.subject.sortOrder - right.subject.sortOrder),
     totalDurationMs: isTimed ? totalDurationMs : null,

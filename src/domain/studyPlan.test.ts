@@ -13,11 +13,11 @@ it.each([
   ['has a gap', ['2026-02-27', TODAY], 1],
   ['ended two days ago', ['2026-02-27'], 0],
 ])('counts a streak that %s', (_, localDates, expectedStreak) => {
-  const dailyTallies = new Map(
+  const dailyScores = new Map(
     localDates.map(localDate => [localDate, { answered: 1, correct: 0 }]),
   );
 
-  expect(computeStreak(buildStats({ dailyTallies }), TODAY)).toBe(
+  expect(computeStreak(buildStats({ dailyScores }), TODAY)).toBe(
     expectedStreak,
   );
 });

@@ -8,12 +8,12 @@ import type { Preferences, ProgressStats } from './progressTypes';
 
 /** Counts the consecutive days with an answer that end today or yesterday. */
 export function computeStreak(
-  { dailyTallies }: ProgressStats,
+  { dailyScores }: ProgressStats,
   today: string,
 ): number {
-  let localDate = dailyTallies.has(today) ? today : subtractDays(today, 1);
+  let localDate = dailyScores.has(today) ? today : subtractDays(today, 1);
   let dayCount = 0;
-  while (dailyTallies.has(localDate)) {
+  while (dailyScores.has(localDate)) {
     dayCount += 1;
     localDate = subtractDays(localDate, 1);
   }

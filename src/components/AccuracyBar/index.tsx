@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { computePercentCorrect } from '../../domain/accuracy';
-import type { Tally } from '../../domain/progressTypes';
+import type { Score } from '../../domain/progressTypes';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { ColorName } from '../../theme/colors';
 import { AppText } from '../AppText';
@@ -21,7 +21,7 @@ function getAccuracyColor(percent: number): ColorName {
 
 interface AccuracyBarProps {
   label: string;
-  tally: Tally | undefined;
+  score: Score | undefined;
   /** Shown before the percent. Defaults to "7 of 8". */
   detail?: string;
   onPress?: () => void;
@@ -29,16 +29,16 @@ interface AccuracyBarProps {
 
 export function AccuracyBar({
   label,
-  tally = { answered: 0, correct: 0 },
+  score = { answered: 0, correct: 0 },
   detail,
   onPress,
 }: AccuracyBarProps): ReactElement {
   const { t } = useTranslation();
   const isSingleRow = !useIsLargeText();
-  const isStarted = tally.answered > 0;
-  const percent = computePercentCorrect(tally);
+  const isStarted = score.answered > 0;
+  const percent = computePercentCorrect(score);
   const caption = isStarted
-    ? (detail ?? t('common.score', { ...tally }))
+    ? (detail ?? t('common.score', { ...score }))
     : t('common.notStarted');
 
   const content = (

@@ -26,7 +26,7 @@ export function SubjectBars({
           <AccuracyBar
             key={id}
             label={name}
-            tally={stat}
+            score={stat}
             detail={stat && formatDetail(stat)}
             onPress={() => navigation.navigate('Subject', { subjectId: id })}
           />

@@ -11,7 +11,7 @@ import { TabHeader } from '../../components/TabHeader';
 import {
   countSeenQuestions,
   listMissedQuestions,
-} from '../../domain/questionInsights';
+} from '../../domain/questionStatistics';
 import { useFocusedProgress } from '../../hooks/useFocusedProgress';
 import {
   useContentStore,

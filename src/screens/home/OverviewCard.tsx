@@ -7,7 +7,7 @@ import { ScoreOverview } from '../../components/ScoreOverview';
 import { SummaryCard } from '../../components/SummaryCard';
 import { computePercentCorrect } from '../../domain/accuracy';
 import { MIN_RANKED_ANSWER_COUNT } from '../../domain/limits';
-import type { Tally } from '../../domain/progressTypes';
+import type { Score } from '../../domain/progressTypes';
 import { useRankRefresh } from '../../hooks/useRankRefresh';
 import { useRankStore } from '../../hooks/useStores';
 import type { ColorName } from '../../theme/colors';
@@ -78,7 +78,7 @@ function RankRow({ answeredCount }: { answeredCount: number }): ReactElement {
 }
 
 interface OverviewCardProps {
-  overall: Tally;
+  overall: Score;
   seenCount: number;
   questionCount: number;
 }

@@ -121,7 +121,7 @@ export function StudyPlanRow({
           caption={t('plan.streak')}
         />
         <GoalMetric
-          answeredCount={stats.dailyTallies.get(today)?.answered ?? 0}
+          answeredCount={stats.dailyScores.get(today)?.answered ?? 0}
           dailyGoal={dailyGoal}
         />
         <ExamMetric

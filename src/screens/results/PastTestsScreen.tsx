@@ -31,9 +31,9 @@ const PastTestRow = memo(function PastTestRowContent({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const catalog = useContentStore(state => state.catalog);
-  const { overall, subjectTallies } = summarizeSession(session, catalog);
+  const { overall, subjectScores } = summarizeSession(session, catalog);
   const onlySubject =
-    subjectTallies.length === 1 ? subjectTallies[0]?.subject : undefined;
+    subjectScores.length === 1 ? subjectScores[0]?.subject : undefined;
   const isCompleted = session.status === 'completed';
 
   return (
@@ -41,7 +41,7 @@ const PastTestRow = memo(function PastTestRowContent({
       icon={isCompleted ? ClipboardCheck : CircleDashed}
       title={
         onlySubject?.name ??
-        t('pastTests.subjectCount', { count: subjectTallies.length })
+        t('pastTests.subjectCount', { count: subjectScores.length })
       }
       subtitle={joinDetails([
         formatShortDate(session.startedAt),

@@ -13,7 +13,7 @@ import { SummaryCard } from '../../components/SummaryCard';
 import { computePercentCorrect } from '../../domain/accuracy';
 import { compareWithAverage } from '../../domain/compareWithAverage';
 import { computePace } from '../../domain/pace';
-import type { Tally, TestSession } from '../../domain/progressTypes';
+import type { Score, TestSession } from '../../domain/progressTypes';
 import { summarizeSession } from '../../domain/sessionSummary';
 import { computeStats } from '../../domain/StatsAccumulator';
 import { useContentStore, useProgressStore } from '../../hooks/useStores';
@@ -21,10 +21,10 @@ import { formatDuration } from '../../utils/formatting';
 
 const MS_PER_MINUTE = 60_000;
 
-function AverageComparison({ tally }: { tally: Tally }): ReactElement | null {
+function AverageComparison({ score }: { score: Score }): ReactElement | null {
   const { t } = useTranslation();
   const difference = useProgressStore(state =>
-    compareWithAverage(tally, state.stats.overall),
+    compareWithAverage(score, state.stats.overall),
   );
   if (difference === null) {
     return null;
@@ -58,7 +58,7 @@ export function ResultsSummary({
 }): ReactElement {
   const { t } = useTranslation();
   const catalog = useContentStore(state => state.catalog);
-  const { overall, subjectTallies, totalDurationMs, averageDurationMs } =
+  const { overall, subjectScores, totalDurationMs, averageDurationMs } =
     summarizeSession(session, catalog);
 
   return (
@@ -79,12 +79,12 @@ export function ResultsSummary({
               })}
             </AppText>
           )}
-          <AverageComparison tally={overall} />
+          <AverageComparison score={overall} />
         </ScoreOverview>
       </SummaryCard>
       <Card style={styles.subjects}>
-        {subjectTallies.map(({ subject, tally }) => (
-          <AccuracyBar key={subject.id} label={subject.name} tally={tally} />
+        {subjectScores.map(({ subject, score }) => (
+          <AccuracyBar key={subject.id} label={subject.name} score={score} />
         ))}
       </Card>
       <PaceCard

@@ -17,7 +17,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { TabHeader } from '../../components/TabHeader';
 import { computePace } from '../../domain/pace';
 import type { ProgressStats } from '../../domain/progressTypes';
-import { listMostMissedQuestions } from '../../domain/questionInsights';
+import { listMostMissedQuestions } from '../../domain/questionStatistics';
 import { useFocusedProgress } from '../../hooks/useFocusedProgress';
 import { useContentStore } from '../../hooks/useStores';
 import { formatMissedCount } from '../../utils/formatting';

@@ -11,11 +11,11 @@ import { Icon } from '../../components/Icon';
 import { computePercentCorrect } from '../../domain/accuracy';
 import type { Subject } from '../../domain/contentTypes';
 import { DEFAULT_QUESTION_COUNT } from '../../domain/limits';
-import type { ProgressStats, Tally } from '../../domain/progressTypes';
+import type { ProgressStats, Score } from '../../domain/progressTypes';
 import {
   findStrongestSubject,
   findWeakestSubject,
-} from '../../domain/subjectInsights';
+} from '../../domain/subjectStatistics';
 import { useContentStore, useProgressStore } from '../../hooks/useStores';
 import { useTestLauncher } from '../../hooks/useTestLauncher';
 import { joinDetails } from '../../utils/formatting';
@@ -23,14 +23,14 @@ import { joinDetails } from '../../utils/formatting';
 interface HighlightProps {
   kind: 'strongest' | 'weakest';
   subject: Subject;
-  tally: Tally;
+  score: Score;
   onPress: () => void;
 }
 
 function Highlight({
   kind,
   subject,
-  tally,
+  score,
   onPress,
 }: HighlightProps): ReactElement {
   const { t } = useTranslation();
@@ -48,7 +48,7 @@ function Highlight({
       <View style={styles.action}>
         <AppText variant="caption" color="textMuted">
           {joinDetails([
-            t('common.percent', { percent: computePercentCorrect(tally) }),
+            t('common.percent', { percent: computePercentCorrect(score) }),
             t(`statistics.${kind}.action`),
           ])}
         </AppText>
@@ -73,8 +73,8 @@ export function SubjectHighlights({
   if (
     !strongest ||
     !weakest ||
-    computePercentCorrect(strongest.tally) ===
-      computePercentCorrect(weakest.tally)
+    computePercentCorrect(strongest.score) ===
+      computePercentCorrect(weakest.score)
   ) {
     return null;
   }

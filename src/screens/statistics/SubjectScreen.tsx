@@ -16,7 +16,7 @@ import { TipRow } from '../../components/TipRow';
 import { TopBar } from '../../components/TopBar';
 import { computePercentCorrect } from '../../domain/accuracy';
 import type { TestCriteria } from '../../domain/questionPool';
-import { summarizeSubject } from '../../domain/subjectInsights';
+import { summarizeSubject } from '../../domain/subjectStatistics';
 import { useFocusedProgress } from '../../hooks/useFocusedProgress';
 import { useContentStore } from '../../hooks/useStores';
 import type { ScreenProps } from '../../navigation/routes';
@@ -80,11 +80,11 @@ export function SubjectScreen({
             caption={t('subject.tapToPractise')}
           />
           <View>
-            {topics.map(({ topic, tally }) => (
+            {topics.map(({ topic, score }) => (
               <AccuracyBar
                 key={topic}
                 label={topic}
-                tally={tally}
+                score={score}
                 onPress={() => openTestSetup({ topic })}
               />
             ))}
@@ -93,11 +93,11 @@ export function SubjectScreen({
         <Card>
           <CardHeader title={t('subject.byDifficulty')} />
           <View>
-            {difficultyBands.map(({ band, tally }) => (
+            {difficultyBands.map(({ band, score }) => (
               <AccuracyBar
                 key={band}
                 label={t(`difficulty.${band}`)}
-                tally={tally}
+                score={score}
                 onPress={() => openTestSetup({ difficultyBand: band })}
               />
             ))}

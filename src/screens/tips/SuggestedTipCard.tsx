@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { SummaryCard } from '../../components/SummaryCard';
 import { getTipIcon } from '../../components/TipRow/tipIcons';
 import { Touchable } from '../../components/Touchable';
-import { findWeakestSubject } from '../../domain/subjectInsights';
+import { findWeakestSubject } from '../../domain/subjectStatistics';
 import { useFocusedProgress } from '../../hooks/useFocusedProgress';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useContentStore } from '../../hooks/useStores';

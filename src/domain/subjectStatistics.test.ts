@@ -11,7 +11,7 @@ import {
   findStrongestSubject,
   findWeakestSubject,
   summarizeSubject,
-} from './subjectInsights';
+} from './subjectStatistics';
 
 describe('among tried active subjects', () => {
   const catalog = buildCatalog({
@@ -63,17 +63,17 @@ describe('summarizeSubject', () => {
       {
         topic: 'Exponents',
         questionCount: 1,
-        tally: { answered: 0, correct: 0 },
+        score: { answered: 0, correct: 0 },
       },
-      { topic: 'Roots', questionCount: 2, tally: { answered: 3, correct: 2 } },
+      { topic: 'Roots', questionCount: 2, score: { answered: 3, correct: 2 } },
     ]);
   });
 
   it('groups by the difficulty bands that have questions', () => {
     expect(summarizeSubject('algebra', catalog, stats).difficultyBands).toEqual(
       [
-        { band: 'easy', questionCount: 1, tally: { answered: 2, correct: 2 } },
-        { band: 'hard', questionCount: 2, tally: { answered: 1, correct: 0 } },
+        { band: 'easy', questionCount: 1, score: { answered: 2, correct: 2 } },
+        { band: 'hard', questionCount: 2, score: { answered: 1, correct: 0 } },
       ],
     );
   });

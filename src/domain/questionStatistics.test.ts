@@ -7,7 +7,7 @@ import { buildQuestionStats } from '../../dev/testing/progressBuilders';
 import {
   countSeenQuestions,
   listMostMissedQuestions,
-} from './questionInsights';
+} from './questionStatistics';
 
 const [unseen, neverMissed, missedOnce, missedTwice] = buildQuestions(4);
 const retired = buildQuestion({ retired: true });

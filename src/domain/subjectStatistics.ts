@@ -5,16 +5,16 @@ import {
   getDifficultyBand,
   type DifficultyBand,
 } from './difficulty';
-import type { ProgressStats, Tally } from './progressTypes';
+import type { ProgressStats, Score } from './progressTypes';
 
-export interface SubjectTally {
+export interface SubjectScore {
   subject: Subject;
-  tally: Tally;
+  score: Score;
 }
 
 interface QuestionGroupSummary {
   questionCount: number;
-  tally: Tally;
+  score: Score;
 }
 
 interface SubjectSummary {
@@ -25,30 +25,30 @@ interface SubjectSummary {
 }
 
 /** Returns the active subjects that have an answer, highest accuracy first. */
-function rankSubjects(catalog: Catalog, stats: ProgressStats): SubjectTally[] {
+function rankSubjects(catalog: Catalog, stats: ProgressStats): SubjectScore[] {
   return catalog.activeSubjects
     .flatMap(subject => {
-      const tally = stats.subjectStats.get(subject.id);
-      return tally ? [{ subject, tally }] : [];
+      const score = stats.subjectStats.get(subject.id);
+      return score ? [{ subject, score }] : [];
     })
     .sort(
       (left, right) =>
-        right.tally.correct / right.tally.answered -
-        left.tally.correct / left.tally.answered,
+        right.score.correct / right.score.answered -
+        left.score.correct / left.score.answered,
     );
 }
 
 export function findStrongestSubject(
   catalog: Catalog,
   stats: ProgressStats,
-): SubjectTally | undefined {
+): SubjectScore | undefined {
   return rankSubjects(catalog, stats).at(0);
 }
 
 export function findWeakestSubject(
   catalog: Catalog,
   stats: ProgressStats,
-): SubjectTally | undefined {
+): SubjectScore | undefined {
   return rankSubjects(catalog, stats).at(-1);
 }
 
@@ -56,13 +56,13 @@ function summarizeQuestions(
   questions: Question[],
   stats: ProgressStats,
 ): QuestionGroupSummary {
-  const tally = { answered: 0, correct: 0 };
+  const score = { answered: 0, correct: 0 };
   for (const question of questions) {
     const stat = stats.questionStats.get(question.id);
-    tally.answered += stat?.seenCount ?? 0;
-    tally.correct += stat?.correctCount ?? 0;
+    score.answered += stat?.seenCount ?? 0;
+    score.correct += stat?.correctCount ?? 0;
   }
-  return { questionCount: questions.length, tally };
+  return { questionCount: questions.length, score };
 }
 
 /** Summarizes the answers to the subject's active questions. */
