@@ -5,9 +5,9 @@ import { computePercentCorrect } from '../../domain/accuracy';
 import type { Score } from '../../domain/progressTypes';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { ColorName } from '../../theme/colors';
+import { AccessibleRow } from '../AccessibleRow';
 import { AppText } from '../AppText';
 import { ProgressBar } from '../ProgressBar';
-import { Touchable } from '../Touchable';
 
 const MIN_STRONG_PERCENT = 75;
 const MIN_FAIR_PERCENT = 55;
@@ -41,8 +41,8 @@ export function AccuracyBar({
     ? (detail ?? t('common.score', { ...score }))
     : t('common.notStarted');
 
-  const content = (
-    <>
+  return (
+    <AccessibleRow onPress={onPress} style={styles.row}>
       <View style={isSingleRow && styles.labelRow}>
         <AppText
           variant="smallLabel"
@@ -62,17 +62,7 @@ export function AccuracyBar({
         </View>
       </View>
       <ProgressBar progress={percent / 100} color={getAccuracyColor(percent)} />
-    </>
-  );
-
-  return onPress ? (
-    <Touchable onPress={onPress} style={styles.row}>
-      {content}
-    </Touchable>
-  ) : (
-    <View accessible style={styles.row}>
-      {content}
-    </View>
+    </AccessibleRow>
   );
 }
 

@@ -3,10 +3,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { AccessibleRow } from '../AccessibleRow';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { IconTile } from '../IconTile';
-import { Touchable } from '../Touchable';
 
 interface ListRowProps {
   icon: LucideIcon;
@@ -32,8 +32,8 @@ export function ListRow({
   ),
 }: ListRowProps): ReactElement {
   const isLargeText = useIsLargeText();
-  const content = (
-    <>
+  return (
+    <AccessibleRow onPress={onPress} style={styles.row}>
       {!isLargeText && <IconTile icon={icon} isDestructive={isDestructive} />}
       <View style={styles.text}>
         <AppText
@@ -51,17 +51,7 @@ export function ListRow({
         )}
       </View>
       {trailing}
-    </>
-  );
-
-  return onPress ? (
-    <Touchable onPress={onPress} style={styles.row}>
-      {content}
-    </Touchable>
-  ) : (
-    <View accessible style={styles.row}>
-      {content}
-    </View>
+    </AccessibleRow>
   );
 }
 
