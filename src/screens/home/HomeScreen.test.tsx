@@ -67,6 +67,16 @@ describe('before the history is restored', () => {
     expect(getButton('New test')).toBeEnabled();
   });
 
+  it('keeps offering a new test while the restore is retried', async () => {
+    const device = await setUpDeviceWithFailingRequest('getProgress');
+    await renderApp(device);
+    device.apiInterceptor = () => new Promise(() => {});
+
+    await pressButton('Try again');
+
+    expect(getButton('New test')).toBeEnabled();
+  });
+
   it('offers to resume a test that was left', async () => {
     await renderApp(await setUpDeviceWithFailingRequest('getProgress'));
     await pressButton('New test');
